@@ -1,0 +1,3 @@
+export function createFakeCapture({sensorScenario}) {
+  return {scanner: {isSupported: () => sensorScenario !== 'none'}};
+}
