@@ -1,0 +1,14 @@
+package: api
+output: openapi.gen.go
+generate:
+  models: true
+compatibility:
+  always-prefix-enum-values: true
+import-mapping:
+  records.yaml: '-'
+  mutations.yaml: '-'
+output-options:
+  name-normalizer: ToCamelCaseWithInitialisms
+  prefer-skip-optional-pointer: true
+  # The types of these routes are generated from records.yaml and mutations.yaml.
+  exclude-tags: [records]
