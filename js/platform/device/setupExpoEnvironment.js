@@ -1,0 +1,5 @@
+import {Platform} from 'react-native';
+
+// The Expo modules behind three's native canvas read these variables, which only Expo's own Babel preset defines.
+process.env.EXPO_OS = Platform.OS;
+process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
