@@ -66,6 +66,8 @@ module.exports = {
       globals: {$ReadOnly: 'readonly'},
       rules: {'ft-flow/define-flow-type': 'off', 'ft-flow/use-flow-type': 'off'},
     },
+    // Playwright's fixtures call a function named use, which is not React's hook.
+    {files: ['e2e/**'], rules: {'react-hooks/rules-of-hooks': 'off'}},
     {files: ['benchmarks/**', 'dev/**', 'e2e/**', 'web/**', '*.config.js', '.*.js'], env: {browser: true, node: true}},
   ],
 };
