@@ -123,6 +123,17 @@ components:
     BodyRegion:
       type: string
       enum: [foot, lowerLeg, wholeLeg, knee, hand, torso, head, transtibial, transfemoral, transradial]
+    Sex: {type: string, enum: [f, m, x, unknown]}
+    DeviceCategory: {type: string, enum: [orthosis, prosthesis]}
+    MeasurementKind: {type: string, enum: [circumference, length, width, depth]}
+    MeasurementSource: {type: string, enum: [manual, scan]}
+    MeasurementUnit: {type: string, enum: [mm, cm]}
+    ScanSource: {type: string, enum: [lidar, import]}
+    ScanFormat: {type: string, enum: [obj, usdz]}
+    OptionType: {type: string, enum: [choice, color, number, toggle, text]}
+    FabricatorKind: {type: string, enum: [workshop, external]}
+    LocationType: {type: string, enum: [clinic, home, facility]}
+    EvaluationStatus: {type: string, enum: [draft, complete]}
     Key: {type: string, minLength: 1, maxLength: 100}
     Sha256: {type: string, pattern: '^[0-9a-f]{64}$'}
 
@@ -136,7 +147,7 @@ components:
         firstName: {type: string, minLength: 1, maxLength: 100, pattern: '\S'}
         lastName: {type: string, minLength: 1, maxLength: 100, pattern: '\S'}
         dob: {type: string, format: date}
-        sex: {type: string, enum: [f, m, x, unknown]}
+        sex: {$ref: '#/components/schemas/Sex'}
         mrn: {type: string, maxLength: 50}
         phone: {type: string, maxLength: 40}
         email: {type: string, maxLength: 254, pattern: '^$|^[^@\s]+@[^@\s]+$'}
@@ -165,16 +176,17 @@ components:
         name: {type: string, maxLength: 100}
         side: {$ref: '#/components/schemas/LimbSide'}
         value: {type: number, format: double, minimum: -1000000, maximum: 1000000}
-        unit: {type: string, enum: [mm, cm]}
-        source: {type: string, enum: [manual, scan]}
+        unit: {$ref: '#/components/schemas/MeasurementUnit'}
+        source: {$ref: '#/components/schemas/MeasurementSource'}
 
     EvaluationInput:
       type: object
+      description: The status complete needs a side and a device.
       additionalProperties: false
       required: [patientId, status, diagnoses, catalogItemIds, measurements]
       properties:
         patientId: {type: string, format: uuid}
-        status: {type: string, enum: [draft, complete], description: complete needs a side and a device.}
+        status: {$ref: '#/components/schemas/EvaluationStatus'}
         side: {type: string, nullable: true, enum: [left, right, bilateral, na, null]}
         level: {type: string, maxLength: 100}
         diagnoses: {type: array, maxItems: 30, items: {$ref: '#/components/schemas/Diagnosis'}}
@@ -204,8 +216,8 @@ components:
         evaluationId: {type: string, format: uuid}
         bodySegment: {$ref: '#/components/schemas/BodyRegion'}
         side: {$ref: '#/components/schemas/LimbSide'}
-        source: {type: string, enum: [lidar, import]}
-        format: {type: string, enum: [obj, usdz]}
+        source: {$ref: '#/components/schemas/ScanSource'}
+        format: {$ref: '#/components/schemas/ScanFormat'}
         vertexCount: {type: integer, minimum: 5000, maximum: 3000000}
         byteCount: {type: integer, format: int64, minimum: 1, maximum: 134217728}
         sha256: {$ref: '#/components/schemas/Sha256'}
@@ -220,7 +232,7 @@ components:
         key: {$ref: '#/components/schemas/Key'}
         label: {type: string, minLength: 1, maxLength: 100, pattern: '\S'}
         hint: {type: string, maxLength: 300}
-        kind: {type: string, enum: [circumference, length, width, depth]}
+        kind: {$ref: '#/components/schemas/MeasurementKind'}
         minMm: {type: number, format: double, minimum: 0, maximum: 2000}
         maxMm: {type: number, format: double, minimum: 0, maximum: 2000}
 
@@ -240,7 +252,7 @@ components:
       properties:
         key: {$ref: '#/components/schemas/Key'}
         label: {type: string, minLength: 1, maxLength: 100, pattern: '\S'}
-        type: {type: string, enum: [choice, color, number, toggle, text]}
+        type: {$ref: '#/components/schemas/OptionType'}
         isPerSide: {type: boolean}
         defaultValue: {$ref: '#/components/schemas/OptionValue'}
         choices: {type: array, maxItems: 50, items: {$ref: '#/components/schemas/OptionChoice'}}
@@ -284,7 +296,7 @@ components:
       required:
         [category, name, bodyRegion, leadTimeDays, measurementTemplate, optionalMeasurements, options, billingCodes]
       properties:
-        category: {type: string, enum: [orthosis, prosthesis]}
+        category: {$ref: '#/components/schemas/DeviceCategory'}
         name: {type: string, minLength: 1, maxLength: 100, pattern: '\S'}
         bodyRegion: {$ref: '#/components/schemas/BodyRegion'}
         leadTimeDays: {type: integer, minimum: 0, maximum: 365}
@@ -309,7 +321,7 @@ components:
       required: [name, kind]
       properties:
         name: {type: string, minLength: 1, maxLength: 100, pattern: '\S'}
-        kind: {type: string, enum: [workshop, external]}
+        kind: {$ref: '#/components/schemas/FabricatorKind'}
         phone: {type: string, maxLength: 40}
         email: {type: string, maxLength: 254, pattern: '^$|^[^@\s]+@[^@\s]+$'}
         isArchived: {type: boolean}
@@ -390,11 +402,11 @@ components:
       additionalProperties: false
       required: [scheduledAt, locationType, recipient]
       properties:
-        scheduledAt: {type: string, format: date-time}
-        locationType: {type: string, enum: [clinic, home, facility]}
-        address: {type: string, maxLength: 300}
-        recipient: {type: string, minLength: 1, maxLength: 201, pattern: '\S'}
-        note: {type: string, maxLength: 5000}
+        scheduledAt: &scheduledAt {type: string, format: date-time}
+        locationType: &locationType {$ref: '#/components/schemas/LocationType'}
+        address: &address {type: string, maxLength: 300}
+        recipient: &recipient {type: string, minLength: 1, maxLength: 201, pattern: '\S'}
+        note: &note {type: string, maxLength: 5000}
 
     ScheduleDeliveryInput:
       type: object
@@ -402,11 +414,11 @@ components:
       required: [deliveryId, scheduledAt, locationType, recipient]
       properties:
         deliveryId: {type: string, format: uuid}
-        scheduledAt: {$ref: '#/components/schemas/DeliveryInput/properties/scheduledAt'}
-        locationType: {$ref: '#/components/schemas/DeliveryInput/properties/locationType'}
-        address: {$ref: '#/components/schemas/DeliveryInput/properties/address'}
-        recipient: {$ref: '#/components/schemas/DeliveryInput/properties/recipient'}
-        note: {$ref: '#/components/schemas/DeliveryInput/properties/note'}
+        scheduledAt: *scheduledAt
+        locationType: *locationType
+        address: *address
+        recipient: *recipient
+        note: *note
 
     ProofOfDelivery:
       type: object
@@ -434,7 +446,7 @@ components:
       required: [deliveryId]
       properties:
         deliveryId: {type: string, format: uuid}
-        fittingNote: {type: string, maxLength: 5000}
+        fittingNote: &fittingNote {type: string, maxLength: 5000}
         proofOfDelivery: {$ref: '#/components/schemas/ProofOfDelivery'}
 
     FailDeliveryInput:
@@ -458,8 +470,8 @@ components:
       required: [deliveryId, recipient]
       properties:
         deliveryId: {type: string, format: uuid}
-        recipient: {$ref: '#/components/schemas/DeliveryInput/properties/recipient'}
-        fittingNote: {$ref: '#/components/schemas/CompleteDeliveryInput/properties/fittingNote'}
+        recipient: *recipient
+        fittingNote: *fittingNote
         proofOfDelivery: {$ref: '#/components/schemas/ProofOfDelivery'}
 
     CommentInput:

@@ -132,7 +132,7 @@ components:
         id: {type: string, format: uuid}
         version: {type: integer}
         lastMutationId: {type: string, format: uuid, nullable: true}
-        category: {type: string, enum: [orthosis, prosthesis]}
+        category: {$ref: 'mutations.yaml#/components/schemas/DeviceCategory'}
         name: {type: string}
         bodyRegion: {$ref: 'mutations.yaml#/components/schemas/BodyRegion'}
         leadTimeDays: {type: integer}
@@ -164,7 +164,7 @@ components:
         version: {type: integer}
         lastMutationId: {type: string, format: uuid, nullable: true}
         name: {type: string}
-        kind: {type: string, enum: [workshop, external]}
+        kind: {$ref: 'mutations.yaml#/components/schemas/FabricatorKind'}
         phone: {type: string}
         email: {type: string}
         archivedAt: {type: string, format: date-time, nullable: true}
@@ -201,7 +201,7 @@ components:
         firstName: {type: string}
         lastName: {type: string}
         dob: {type: string, format: date}
-        sex: {type: string, enum: [f, m, x, unknown]}
+        sex: {$ref: 'mutations.yaml#/components/schemas/Sex'}
         mrn: {type: string}
         phone: {type: string}
         email: {type: string}
@@ -243,7 +243,7 @@ components:
         lastMutationId: {type: string, format: uuid, nullable: true}
         patientId: {type: string, format: uuid}
         clinicianId: {type: string, format: uuid}
-        status: {type: string, enum: [draft, complete]}
+        status: {$ref: 'mutations.yaml#/components/schemas/EvaluationStatus'}
         side: {type: string, nullable: true, enum: [left, right, bilateral, na, null]}
         level: {type: string}
         diagnoses: {type: array, items: {$ref: 'mutations.yaml#/components/schemas/Diagnosis'}}
@@ -284,8 +284,8 @@ components:
         evaluationId: {type: string, format: uuid, nullable: true}
         bodySegment: {$ref: 'mutations.yaml#/components/schemas/BodyRegion'}
         side: {$ref: 'mutations.yaml#/components/schemas/LimbSide'}
-        source: {type: string, enum: [lidar, import]}
-        format: {type: string, enum: [obj, usdz]}
+        source: {$ref: 'mutations.yaml#/components/schemas/ScanSource'}
+        format: {$ref: 'mutations.yaml#/components/schemas/ScanFormat'}
         vertexCount: {type: integer}
         byteCount: {type: integer}
         sha256: {type: string}
@@ -407,7 +407,7 @@ components:
         ]
       properties:
         deviceName: {type: string}
-        category: {type: string, enum: [orthosis, prosthesis]}
+        category: {$ref: 'mutations.yaml#/components/schemas/DeviceCategory'}
         bodyRegion: {$ref: 'mutations.yaml#/components/schemas/BodyRegion'}
         side: {$ref: 'mutations.yaml#/components/schemas/Side'}
         options: {type: array, items: {$ref: '#/components/schemas/SnapshotOption'}}
@@ -438,10 +438,10 @@ components:
       properties:
         key: {type: string}
         label: {type: string}
-        kind: {type: string, enum: [circumference, length, width, depth]}
+        kind: {$ref: 'mutations.yaml#/components/schemas/MeasurementKind'}
         side: {$ref: 'mutations.yaml#/components/schemas/LimbSide'}
         valueMm: {type: number, format: double}
-        source: {type: string, enum: [manual, scan]}
+        source: {$ref: 'mutations.yaml#/components/schemas/MeasurementSource'}
 
     SnapshotPatient:
       type: object
@@ -451,7 +451,7 @@ components:
         initials: {type: string}
         ageYears: {type: integer}
         ageMonths: {type: integer, description: The whole age in months.}
-        sex: {type: string, enum: [f, m, x, unknown]}
+        sex: {$ref: 'mutations.yaml#/components/schemas/Sex'}
         weightKg: {type: number, format: double, nullable: true}
         materialAllergies: {type: string}
 
@@ -546,7 +546,7 @@ components:
         lastMutationId: {type: string, format: uuid, nullable: true}
         orderId: {type: string, format: uuid}
         scheduledAt: {type: string, format: date-time}
-        locationType: {type: string, enum: [clinic, home, facility]}
+        locationType: {$ref: 'mutations.yaml#/components/schemas/LocationType'}
         address: {type: string}
         recipient: {type: string}
         note: {type: string}
