@@ -744,7 +744,7 @@ components:
         displayName: {type: string, minLength: 1, maxLength: 100}
         pushOptIn: {type: boolean, x-go-type-skip-optional-pointer: false}
     AccountDeletionRequest:
-      description: `password` is required of a user who has one. `closeClinic` must be true for a clinic's only member.
+      description: The `password` is required of a user who has one. `closeClinic` must be true for a clinic's only member.
       type: object
       additionalProperties: false
       required: [closeClinic]
@@ -842,7 +842,7 @@ components:
         address: {type: string, maxLength: 300}
         phone: {type: string, maxLength: 40}
     ClinicDetails:
-      description: `labCode` is null for a practice. `inviteCode` is null unless the caller is an admin.
+      description: The `labCode` is null for a practice. `inviteCode` is null unless the caller is an admin.
       type: object
       additionalProperties: false
       required: [id, name, kind, orderPrefix, timeZone, address, phone, labCode, inviteCode]
@@ -894,7 +894,7 @@ components:
         events: {type: array, items: {$ref: '#/components/schemas/AuditEvent'}}
         nextCursor: {type: string, nullable: true}
     AuditEvent:
-      description: `action` is a mutation type, or an account or access action such as `signIn`, `pull` or `download`.
+      description: The `action` is a mutation type, or an account or access action such as `signIn`, `pull` or `download`.
       type: object
       additionalProperties: false
       required: [id, at, action, actorName, recordType, recordId]
