@@ -14,6 +14,7 @@ module.exports = defineConfig({
   use: {
     viewport: {width: 390, height: 844},
     locale: 'en-US',
+    contextOptions: {reducedMotion: 'reduce'},
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
     launchOptions: {

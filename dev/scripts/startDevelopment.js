@@ -40,7 +40,7 @@ async function runServices(services) {
   }
 
   console.log('Starting Trimline. The first start compiles the server and the preview, and can take a few minutes.');
-  services.push(startServer(settings), startPreview(settings), ...(hasMetro ? [startMetro()] : []));
+  services.push(startServer(settings), startPreview(settings), ...(hasMetro ? [startMetro(settings)] : []));
   await Promise.all(services.map((service) => service.waitUntilReady()));
 
   const apiUrl = `http://127.0.0.1:${settings.apiPort}`;

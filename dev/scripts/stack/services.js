@@ -31,11 +31,12 @@ function startPreview({apiPort, previewPort}, {args = []} = {}) {
   });
 }
 
-function startMetro() {
+function startMetro({apiPort}) {
   return new ServiceProcess({
     name: 'Metro bundler',
     command: 'node_modules/.bin/react-native',
     args: ['start', '--port', String(METRO_PORT), '--no-interactive'],
+    environment: {API_BASE_URL: process.env.API_BASE_URL ?? `http://127.0.0.1:${apiPort}`},
     readyUrl: `http://127.0.0.1:${METRO_PORT}/status`,
   });
 }
