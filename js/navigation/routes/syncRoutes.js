@@ -1,2 +1,4 @@
+import {RejectedChangesScreen} from '../../sync/rejections/RejectedChangesScreen';
+
 /** Stack screens by route name. */
-export const syncRoutes = {};
+export const syncRoutes = {RejectedChanges: RejectedChangesScreen};
