@@ -54,7 +54,7 @@ export async function createRuntime(services) {
   });
 
   await session.restoreSession();
-  await sync.fileCache.removeStagedFiles();
+  await sync.fileCache.removeAbandonedFiles();
   store.dispatch(updateSyncState({isFirstSync: !(await readFeedPosition(database)).isComplete}));
 
   /** Syncs whenever the session has an active membership. Returns the function that stops it. */

@@ -5,7 +5,11 @@ export const preferencesSlice = createSlice({
   initialState: {},
   reducers: {
     setPreference(preferences, {payload: {key, value}}) {
-      preferences[key] = value;
+      if (value === null) {
+        delete preferences[key];
+      } else {
+        preferences[key] = value;
+      }
     },
   },
 });

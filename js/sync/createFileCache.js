@@ -1,11 +1,12 @@
 import {downloadRecordFile} from '../api/fileTransfers';
-import {deleteLocalFile, findOrphanedFiles, findStagedFiles, insertLocalFile, readLocalFile} from './localFiles';
+import {deleteLocalFile, findOrphanedFiles, findAbandonedFiles, insertLocalFile, readLocalFile} from './localFiles';
 import {readFeedPosition} from './pullChanges';
 
 // The system's document viewer picks its renderer by the file's extension.
 const EXTENSIONS_BY_MIME = {
   'application/pdf': 'pdf',
   'image/heic': 'heic',
+  'image/heif': 'heif',
   'image/jpeg': 'jpg',
   'image/png': 'png',
   'image/webp': 'webp',
@@ -77,9 +78,15 @@ export function createFileCache({services: {files}, database, api}) {
       await Promise.allSettled(downloads.map(({promise}) => promise));
     },
 
-    /** Removes the files whose record was never written. Safe at launch only. */
-    async removeStagedFiles() {
-      await removeFiles(await findStagedFiles(database));
+    /** Removes a stored file for which no record was created. */
+    async removeStoredFile(id) {
+      const file = await readLocalFile(database, id);
+      await removeFiles(file?.uploadState === 'staged' ? [file] : []);
+    },
+
+    /** Safe at launch only: later, a file may be stored just before its record is written. */
+    async removeAbandonedFiles() {
+      await removeFiles(await findAbandonedFiles(database));
     },
 
     async removeOrphanedFiles() {

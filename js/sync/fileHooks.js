@@ -2,10 +2,16 @@ import {useQuery} from '@tanstack/react-query';
 import {useSelector} from 'react-redux';
 import {useSqlQuery} from '../storage/queryHooks';
 import {useRuntime} from '../storage/RuntimeContext';
+import {IN_JSON_ARRAY} from '../storage/statements';
 
 /** Returns `storeFile({type, id, extension, sourcePath | content})`. Creating the record then queues the upload. */
 export function useStoreFile() {
   return useRuntime().fileCache.storeFile;
+}
+
+/** Returns `removeStoredFile(id)`, for a stored file whose record will not be created. */
+export function useRemoveStoredFile() {
+  return useRuntime().fileCache.removeStoredFile;
 }
 
 /** Returns `loadFile(type, record)`, which resolves to {path, uri}. */
@@ -39,20 +45,30 @@ function getUploadState(record, localState, isUploading) {
   return localState === 'failed' ? 'failed' : 'waiting';
 }
 
-/** @returns {{state: 'waiting' | 'uploading' | 'failed' | 'done', progress: number, retry: () => Promise<void>}} */
-export function useUpload(record) {
+/** @returns {{state: 'waiting' | 'uploading' | 'failed' | 'done', progress: number, retry: () => Promise<void>}[]} */
+export function useUploads(records) {
   const {uploadQueue} = useRuntime();
-  const progress = useSelector(({sync: {upload}}) => (upload?.recordId === record.id ? upload.progress : null));
-  const {data: files} = useSqlQuery({
+  const ids = records.map(({id}) => id);
+  const currentUpload = useSelector(({sync: {upload}}) => (ids.includes(upload?.recordId) ? upload : null));
+  const {data: files = []} = useSqlQuery({
     types: ['localFile'],
-    sql: 'SELECT upload_state FROM local_files WHERE record_id = ?',
-    params: [record.id],
+    sql: `SELECT record_id, upload_state FROM local_files WHERE record_id ${IN_JSON_ARRAY}`,
+    params: [JSON.stringify(ids)],
   });
-  const localState = files?.[0]?.uploadState;
-  const state = getUploadState(record, localState, progress !== null);
-  return {
-    state,
-    progress: state === 'done' || localState === 'done' ? 1 : (progress ?? 0),
-    retry: () => uploadQueue.retryUpload(record.id),
-  };
+
+  return records.map((record) => {
+    const localState = files.find(({recordId}) => recordId === record.id)?.uploadState;
+    const isUploading = currentUpload?.recordId === record.id;
+    const state = getUploadState(record, localState, isUploading);
+    const sentFraction = isUploading ? currentUpload.progress : 0;
+    return {
+      state,
+      progress: state === 'done' || localState === 'done' ? 1 : sentFraction,
+      retry: () => uploadQueue.retryUpload(record.id),
+    };
+  });
+}
+
+export function useUpload(record) {
+  return useUploads([record])[0];
 }

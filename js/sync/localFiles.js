@@ -69,8 +69,12 @@ export function findUploadableFiles(database) {
   );
 }
 
-export function findStagedFiles(database) {
-  return database.query("SELECT * FROM local_files WHERE upload_state = 'staged'");
+/** Returns the files that have no record and whose id appears in no stored draft or preference. */
+export function findAbandonedFiles(database) {
+  return database.query(
+    `SELECT * FROM local_files
+     WHERE upload_state = 'staged' AND NOT EXISTS (SELECT 1 FROM key_values WHERE instr(value, record_id) > 0)`,
+  );
 }
 
 /** Returns the files whose record is gone and that neither the outbox nor a rejected change needs. */
