@@ -45,8 +45,8 @@ function createMarkerPaths({marker, center, state, isFocused}, palette) {
 
 /**
  * Computes a body drawing for the screen and for print. `paths` hold SVG attributes and are drawn under `transform`,
- * which mirrors a left limb. `labels` are already mirrored, so their letters stay readable. A measurement key that
- * the drawing has no marker for is skipped and keeps its letter.
+ * which mirrors a left limb. `labels` are already mirrored, so their letters stay readable. A key's letter comes from
+ * its index in measurementKeys; a null entry, or a key that the drawing has no marker for, only reserves its letter.
  */
 export function createDiagramScene({bodyRegion, side, measurementKeys, focusedKey, errorKeys = [], palette}) {
   const diagram = DIAGRAMS[bodyRegion];

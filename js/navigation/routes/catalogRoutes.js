@@ -1,2 +1,5 @@
+import {CatalogScreen} from '../../catalog/CatalogScreen';
+import {CatalogItemFormScreen} from '../../catalog/editor/CatalogItemFormScreen';
+
 /** Stack screens by route name. */
-export const catalogRoutes = {};
+export const catalogRoutes = {Catalog: CatalogScreen, CatalogItemForm: CatalogItemFormScreen};

@@ -1,2 +1,4 @@
+import {EvaluationScreen} from '../../evaluations/EvaluationScreen';
+
 /** Stack screens by route name. */
-export const evaluationRoutes = {};
+export const evaluationRoutes = {Evaluation: EvaluationScreen};

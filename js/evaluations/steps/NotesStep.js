@@ -1,0 +1,24 @@
+import {useTranslation} from 'react-i18next';
+
+import fieldLimits from '../../api/generated/fieldLimits.json';
+import {ScrollBody, TextField} from '../../components';
+import {StepHeading} from './StepHeading';
+
+export function NotesStep({form: {values, devices, changeValues}}) {
+  const {t} = useTranslation('evaluations');
+  return (
+    <ScrollBody gap={16}>
+      <StepHeading step="notes" devices={devices} />
+      <TextField
+        label={t('notes.label')}
+        isOptional
+        multiline
+        placeholder={t('notes.placeholder')}
+        hint={t('notes.hint')}
+        maxLength={fieldLimits.EvaluationInput.notes.maxLength}
+        value={values.notes}
+        onChangeText={(notes) => changeValues({notes})}
+      />
+    </ScrollBody>
+  );
+}
