@@ -45,7 +45,11 @@ func Delete(store *recordstore.Store, mutation payload.Mutation, _ payload.Empty
 }
 
 // MarkUploaded links an attachment to its stored file.
-func MarkUploaded(store *recordstore.Store, attachment model.Attachment, fileKey uuid.UUID) error {
+func MarkUploaded(store *recordstore.Store, id, fileKey uuid.UUID) error {
+	attachment, err := store.Attachments.Get(id)
+	if err != nil {
+		return err
+	}
 	order, err := store.Orders.Get(attachment.OrderID)
 	if err != nil {
 		return err

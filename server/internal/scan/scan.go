@@ -52,7 +52,11 @@ func Delete(store *recordstore.Store, mutation payload.Mutation, _ payload.Empty
 }
 
 // MarkUploaded links a scan to its stored file, in the practice's feed and in those of the labs that hold the scan.
-func MarkUploaded(store *recordstore.Store, scan model.Scan, fileKey uuid.UUID) error {
+func MarkUploaded(store *recordstore.Store, id, fileKey uuid.UUID) error {
+	scan, err := store.Scans.Get(id)
+	if err != nil {
+		return err
+	}
 	orders, err := store.ListSubmittedOrdersWithScan(scan)
 	if err != nil {
 		return err
