@@ -18,6 +18,7 @@ function getButtonColors({colors, tones}, variant, isDisabled) {
     secondary: tones.primary,
     outline: {foreground: colors.primary, background: colors.surface},
     text: {foreground: colors.primary, background: 'transparent'},
+    dangerText: {foreground: colors.error, background: 'transparent'},
     danger: {foreground: colors.surface, background: colors.error},
   }[variant];
 }
@@ -27,6 +28,7 @@ export function Button({
   onPress,
   variant = 'primary',
   size = 'large',
+  colors,
   icon,
   trailingIcon,
   isLoading = false,
@@ -37,7 +39,8 @@ export function Button({
 }) {
   const styles = useStyles();
   const isInRow = useContext(ButtonRowContext);
-  const {foreground, background} = getButtonColors(useTheme(), variant, isDisabled);
+  const theme = useTheme();
+  const {foreground, background} = colors ?? getButtonColors(theme, variant, isDisabled);
   return (
     <Touchable
       aria-label={label}

@@ -18,7 +18,7 @@ export function TextField({
   labelAction,
   hint,
   error,
-  isInvalid = Boolean(error),
+  isInvalid = false,
   isOptional,
   isPassword = false,
   suffix,
@@ -34,6 +34,7 @@ export function TextField({
   const fieldStyles = useFieldStyles();
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
+  const hasError = isInvalid || Boolean(error);
 
   function handleFocus(event) {
     setIsFocused(true);
@@ -47,10 +48,10 @@ export function TextField({
 
   return (
     <FieldFrame label={label} labelAction={labelAction} hint={hint} error={error} isOptional={isOptional} style={style}>
-      <View style={[fieldStyles.box, isFocused && fieldStyles.focusedBox, isInvalid && fieldStyles.invalidBox]}>
+      <View style={[fieldStyles.box, isFocused && fieldStyles.focusedBox, hasError && fieldStyles.invalidBox]}>
         <TextInput
           aria-label={label}
-          aria-invalid={isInvalid}
+          aria-invalid={hasError}
           maxFontSizeMultiplier={2}
           placeholderTextColor={colors.secondaryText}
           selectionColor={colors.accent}

@@ -1,0 +1,94 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useSession} from '../../account/session/sessionHooks';
+import {SubmitErrorBanner} from '../../account/SubmitErrorBanner';
+import {Banner, BottomSheet, Button, CardList, CheckRow, useSnackbar} from '../../components';
+import {formatShortDate, formatTime} from '../../utilities/dates';
+import {useServices} from '../../utilities/ServicesContext';
+import {ROLES_BY_CLINIC_KIND} from '../clinicSchemas';
+import {useMemberMutation} from './memberQueries';
+
+function RoleChoice({clinicKind, value, onChange}) {
+  const {t} = useTranslation('clinic');
+  return (
+    <CardList role="radiogroup" aria-label={t('members.role')}>
+      {ROLES_BY_CLINIC_KIND[clinicKind].map((role) => (
+        <CheckRow key={role} role="radio" title={t(`common:role.${role}`)} subtitle={t(`roleDescription.${clinicKind}.${role}`)} isChecked={role === value} onPress={() => onChange(role)} />
+      ))}
+    </CardList>
+  );
+}
+
+function LastSyncBanner({lastSyncAt}) {
+  const {t} = useTranslation('clinic');
+  const now = useServices().clock.now();
+  return lastSyncAt ? (
+    <Banner tone="warning" icon="sync" title={t('members.lastSync', {date: formatShortDate(lastSyncAt, now), time: formatTime(lastSyncAt)})} message={t('members.unsentWork')} />
+  ) : (
+    <Banner tone="neutral" icon="sync-off" message={t('members.neverSynced')} />
+  );
+}
+
+/** Approves or declines a pending member; sets an active member's role or removes them. */
+export function MemberSheet({member, onClose}) {
+  const {t} = useTranslation('clinic');
+  const session = useSession();
+  const {showSnackbar} = useSnackbar();
+  const mutation = useMemberMutation(member.id);
+  const [role, setRole] = useState(member.role ?? ROLES_BY_CLINIC_KIND[session.clinic.kind][0]);
+  const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
+  const name = member.displayName;
+
+  /** Returns the props of a button that sends memberRequest, then closes the sheet and reports the result. */
+  function createActionProps(action, memberRequest) {
+    function handleSuccess() {
+      onClose();
+      showSnackbar(t(`members.${action}Done`, {name}));
+    }
+    return {
+      label: t(`members.${action}`),
+      isLoading: mutation.isPending && mutation.variables.method === memberRequest.method,
+      onPress: () => mutation.mutate(memberRequest, {onSuccess: handleSuccess}),
+    };
+  }
+
+  if (isConfirmingRemoval) {
+    return (
+      <BottomSheet
+        isVisible
+        onClose={onClose}
+        title={t('members.removeTitle', {name})}
+        message={t('members.removeMessage')}
+        footer={
+          <>
+            <Button variant="danger" {...createActionProps('remove', {method: 'delete'})} />
+            <Button variant="secondary" label={t('common:actions.cancel')} onPress={onClose} />
+          </>
+        }>
+        <LastSyncBanner lastSyncAt={member.lastSyncAt} />
+        <SubmitErrorBanner error={mutation.error} />
+      </BottomSheet>
+    );
+  }
+
+  const isPending = member.state === 'pending';
+  const footer = isPending ? (
+    <>
+      <Button {...createActionProps('approve', {method: 'post', path: '/approve', body: {role}})} />
+      <Button variant="secondary" {...createActionProps('decline', {method: 'delete'})} />
+    </>
+  ) : (
+    <>
+      <Button isDisabled={role === member.role} {...createActionProps('changeRole', {method: 'patch', body: {role}})} />
+      {member.id !== session.member.id && <Button variant="dangerText" label={t('members.removeFromClinic')} onPress={() => setIsConfirmingRemoval(true)} />}
+    </>
+  );
+
+  return (
+    <BottomSheet isVisible onClose={onClose} title={name} message={member.email} footer={footer}>
+      {isPending && <Banner message={t('members.approvalWarning')} />}
+      <RoleChoice clinicKind={session.clinic.kind} value={role} onChange={setRole} />
+      <SubmitErrorBanner error={mutation.error} />
+    </BottomSheet>
+  );
+}

@@ -1,0 +1,62 @@
+import {useFocusEffect} from '@react-navigation/native';
+import {useCallback, useState} from 'react';
+import {BackHandler, Keyboard, StyleSheet, View} from 'react-native';
+import {useSession} from '../account/session/sessionHooks';
+import {usePendingMemberCount} from '../clinic/members/memberQueries';
+import {ErrorBoundary, TabBannerContext} from '../components';
+import {SyncBanner} from '../sync/SyncBanner';
+import {LAB_TABS, PRACTICE_TABS} from './homeTabs';
+import {TabBar} from './TabBar';
+
+const syncBanner = <SyncBanner />;
+
+/** Makes Android's back button select the first tab before it leaves the app. */
+function useBackToFirstTab(navigation, selectedName, firstName) {
+  useFocusEffect(
+    useCallback(() => {
+      if (selectedName === firstName) {
+        return undefined;
+      }
+      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+        navigation.setParams({tab: firstName});
+        return true;
+      });
+      return () => subscription.remove();
+    }, [navigation, selectedName, firstName]),
+  );
+}
+
+/** Shows the tab named by route.params.tab. A tab mounts when first selected and then keeps its state. */
+export function HomeScreen({navigation, route}) {
+  const {isLab, isAdmin} = useSession();
+  const pendingMemberCount = usePendingMemberCount();
+  const tabs = isLab ? LAB_TABS : PRACTICE_TABS;
+  const selectedName = (tabs.find((tab) => tab.name === route.params?.tab) ?? tabs[0]).name;
+  const [mountedNames, setMountedNames] = useState([selectedName]);
+  if (!mountedNames.includes(selectedName)) {
+    setMountedNames([...mountedNames, selectedName]);
+  }
+  useBackToFirstTab(navigation, selectedName, tabs[0].name);
+
+  function selectTab(name) {
+    Keyboard.dismiss();
+    navigation.setParams({tab: name});
+  }
+
+  return (
+    <View style={styles.visible}>
+      {tabs
+        .filter(({name}) => mountedNames.includes(name))
+        .map(({name, screen}) => (
+          <View key={name} style={name === selectedName ? styles.visible : styles.hidden}>
+            <TabBannerContext.Provider value={name === selectedName ? syncBanner : null}>
+              <ErrorBoundary>{screen}</ErrorBoundary>
+            </TabBannerContext.Provider>
+          </View>
+        ))}
+      <TabBar tabs={tabs.map((tab) => ({...tab, hasBadge: tab.name === 'settings' && isAdmin && pendingMemberCount > 0}))} selectedName={selectedName} onSelect={selectTab} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({visible: {flex: 1}, hidden: {display: 'none'}});
