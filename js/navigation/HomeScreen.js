@@ -4,6 +4,7 @@ import {BackHandler, Keyboard, StyleSheet, View} from 'react-native';
 import {useSession} from '../account/session/sessionHooks';
 import {usePendingMemberCount} from '../clinic/members/memberQueries';
 import {ErrorBoundary, TabBannerContext} from '../components';
+import {useCodeSetUpdate} from '../evaluations/diagnoses/useCodeSetUpdate';
 import {SyncBanner} from '../sync/SyncBanner';
 import {LAB_TABS, PRACTICE_TABS} from './homeTabs';
 import {TabBar} from './TabBar';
@@ -37,6 +38,7 @@ export function HomeScreen({navigation, route}) {
     setMountedNames([...mountedNames, selectedName]);
   }
   useBackToFirstTab(navigation, selectedName, tabs[0].name);
+  useCodeSetUpdate();
 
   function selectTab(name) {
     Keyboard.dismiss();
@@ -54,7 +56,11 @@ export function HomeScreen({navigation, route}) {
             </TabBannerContext.Provider>
           </View>
         ))}
-      <TabBar tabs={tabs.map((tab) => ({...tab, hasBadge: tab.name === 'settings' && isAdmin && pendingMemberCount > 0}))} selectedName={selectedName} onSelect={selectTab} />
+      <TabBar
+        tabs={tabs.map((tab) => ({...tab, hasBadge: tab.name === 'settings' && isAdmin && pendingMemberCount > 0}))}
+        selectedName={selectedName}
+        onSelect={selectTab}
+      />
     </View>
   );
 }

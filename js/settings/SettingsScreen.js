@@ -1,12 +1,12 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {useSession} from '../account/session/sessionHooks';
-import {useConfirmSignOut} from '../account/useConfirmSignOut';
+import {useSignOut} from '../account/useSignOut';
 import {LabCodeSection} from '../clinic/labs/LabCodeSection';
 import {useActiveLabLinks} from '../clinic/labs/labQueries';
 import {usePendingMemberCount} from '../clinic/members/memberQueries';
 import {Avatar, CardList, Chip, ListRow, ScrollBody, Section, TabScreen} from '../components';
-import {useSyncNow} from '../sync/syncHooks';
+import {useSyncNow, useSyncStatus} from '../sync/syncHooks';
 import {getDisplayNameInitials} from '../utilities/text';
 import {SyncStatusRow} from './SyncStatusRow';
 
@@ -31,14 +31,22 @@ function MembersRow() {
 function LabsRow() {
   const {t} = useTranslation('settings');
   const {data: labLinks} = useActiveLabLinks();
-  return <RouteRow routeName="Labs" icon="factory" title={t('clinic:labs.title')} value={labLinks && t('linkedLabs', {count: labLinks.length})} />;
+  return (
+    <RouteRow
+      routeName="Labs"
+      icon="factory"
+      title={t('clinic:labs.title')}
+      value={labLinks && t('linkedLabs', {count: labLinks.length})}
+    />
+  );
 }
 
 export function SettingsScreen() {
   const {t} = useTranslation('settings');
   const {user, member, clinic, isAdmin, isLab, isActive} = useSession();
+  const {rejectedCount} = useSyncStatus();
   const syncNow = useSyncNow();
-  const confirmSignOut = useConfirmSignOut();
+  const confirmSignOut = useSignOut();
 
   if (!isActive) {
     return null;
@@ -61,11 +69,21 @@ export function SettingsScreen() {
             <RouteRow routeName="ClinicDetails" icon="hospital-building" title={t('clinic:details.title')} />
             {isAdmin && <MembersRow />}
             {!isLab && <LabsRow />}
+            {!isLab && isAdmin && <RouteRow routeName="Catalog" icon="book-open-outline" title={t('catalog')} />}
           </CardList>
         </Section>
         <Section title={t('sections.device')}>
           <CardList>
             <SyncStatusRow />
+            {rejectedCount > 0 && (
+              <RouteRow
+                routeName="RejectedChanges"
+                icon="sync-alert"
+                tone="warning"
+                title={t('rejectedChanges')}
+                value={String(rejectedCount)}
+              />
+            )}
           </CardList>
         </Section>
         <CardList>

@@ -1,18 +1,23 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {useConfirmSignOut} from '../../account/useConfirmSignOut';
+import {useSignOut} from '../../account/useSignOut';
 import {OverflowMenu} from '../../components';
 
 /** The account actions for a user who has no access to Settings yet. */
 export function OnboardingMenu() {
   const {t} = useTranslation('account');
   const navigation = useNavigation();
-  const confirmSignOut = useConfirmSignOut();
+  const confirmSignOut = useSignOut();
   return (
     <OverflowMenu
       items={[
         {label: t('signOut.submit'), icon: 'logout', onPress: confirmSignOut},
-        {label: t('deleteAccount.title'), icon: 'trash-can-outline', isDestructive: true, onPress: () => navigation.navigate('DeleteAccount')},
+        {
+          label: t('deleteAccount.title'),
+          icon: 'trash-can-outline',
+          isDestructive: true,
+          onPress: () => navigation.navigate('DeleteAccount'),
+        },
       ]}
     />
   );

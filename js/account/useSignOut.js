@@ -4,7 +4,7 @@ import {useSyncStatus} from '../sync/syncHooks';
 import {useSessionActions} from './session/sessionHooks';
 
 /** Returns a function that asks before signing out, and says how many unsent or rejected changes would be erased. */
-export function useConfirmSignOut() {
+export function useSignOut() {
   const {t} = useTranslation('account');
   const {pendingCount, rejectedCount} = useSyncStatus();
   const {signOut} = useSessionActions();
