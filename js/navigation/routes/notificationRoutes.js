@@ -1,2 +1,4 @@
+import {NotificationListScreen} from '../../notifications/NotificationListScreen';
+
 /** Stack screens by route name. */
-export const notificationRoutes = {};
+export const notificationRoutes = {Notifications: NotificationListScreen};
