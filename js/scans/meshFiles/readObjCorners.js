@@ -1,3 +1,4 @@
+/* global TextDecoder */
 import {OBJLoader} from 'three/addons/loaders/OBJLoader.js';
 import {MeshFileError} from './MeshFileError';
 import {checkTriangleCount} from './meshLimits';

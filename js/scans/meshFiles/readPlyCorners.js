@@ -1,3 +1,4 @@
+/* global TextDecoder */
 import {PLYLoader} from 'three/addons/loaders/PLYLoader.js';
 import {MeshFileError} from './MeshFileError';
 import {checkTriangleCount} from './meshLimits';

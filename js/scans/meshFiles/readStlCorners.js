@@ -1,3 +1,4 @@
+/* global TextDecoder */
 import {STLLoader} from 'three/addons/loaders/STLLoader.js';
 import {STL_COUNT_OFFSET, STL_HEADER_BYTE_COUNT, STL_TRIANGLE_BYTE_COUNT} from './encodeStl';
 import {MeshFileError} from './MeshFileError';
