@@ -17,6 +17,8 @@ const (
 	MaxNestingDepth = 16
 
 	maxReportedFieldCount = 50
+	minYear               = 1900
+	maxYear               = 2200
 )
 
 // ValidationError lists the fields of a JSON value that violate its schema. It never quotes a value.
@@ -32,15 +34,19 @@ func (e *ValidationError) Error() string {
 
 // formatValidators parse a value, since kin-openapi's patterns accept February 31 and ignore uuid.
 var formatValidators = map[string]openapi3.StringFormatValidator{
-	"uuid": openapi3.NewCallbackValidator(uuid.Validate),
-	"date": openapi3.NewCallbackValidator(func(value string) error {
-		_, err := time.Parse(time.DateOnly, value)
-		return err
-	}),
-	"date-time": openapi3.NewCallbackValidator(func(value string) error {
-		_, err := time.Parse(time.RFC3339, value)
-		return err
-	}),
+	"uuid":      openapi3.NewCallbackValidator(uuid.Validate),
+	"date":      newTimeValidator(time.DateOnly),
+	"date-time": newTimeValidator(time.RFC3339),
+}
+
+func newTimeValidator(layout string) openapi3.StringFormatValidator {
+	return openapi3.NewCallbackValidator(func(value string) error {
+		parsed, err := time.Parse(layout, value)
+		if err != nil || parsed.Year() < minYear || parsed.Year() > maxYear {
+			return fmt.Errorf("expected layout %s and a year from %d to %d", layout, minYear, maxYear)
+		}
+		return nil
+	})
 }
 
 // Decode validates data against the schema schemaName of the file fileName, and unmarshals it into target.

@@ -658,6 +658,7 @@ components:
         fields:
           type: object
           description: A code for each invalid field, by dotted path.
+          x-go-type-skip-optional-pointer: true
           additionalProperties:
             type: string
             x-go-type: string
@@ -684,7 +685,7 @@ components:
         email: {type: string, minLength: 1, maxLength: 254}
         password: {type: string, minLength: 10, maxLength: 128}
         displayName: {type: string, minLength: 1, maxLength: 100}
-        deviceName: {type: string, maxLength: 100}
+        deviceName: {type: string, maxLength: 100, x-go-type-skip-optional-pointer: true}
     LoginRequest:
       type: object
       additionalProperties: false
@@ -692,7 +693,7 @@ components:
       properties:
         email: {type: string, minLength: 1, maxLength: 254}
         password: {type: string, minLength: 1, maxLength: 128}
-        deviceName: {type: string, maxLength: 100}
+        deviceName: {type: string, maxLength: 100, x-go-type-skip-optional-pointer: true}
     RefreshTokenRequest:
       type: object
       additionalProperties: false
@@ -714,8 +715,8 @@ components:
         identityToken: {type: string, minLength: 1, maxLength: 8000}
         authorizationCode: {type: string, minLength: 1, maxLength: 1000}
         nonce: {type: string, minLength: 1, maxLength: 200}
-        displayName: {type: string, maxLength: 100}
-        deviceName: {type: string, maxLength: 100}
+        displayName: {type: string, maxLength: 100, x-go-type-skip-optional-pointer: true}
+        deviceName: {type: string, maxLength: 100, x-go-type-skip-optional-pointer: true}
     EmailRequest:
       type: object
       additionalProperties: false
@@ -741,15 +742,15 @@ components:
       type: object
       additionalProperties: false
       properties:
-        displayName: {type: string, minLength: 1, maxLength: 100}
-        pushOptIn: {type: boolean, x-go-type-skip-optional-pointer: false}
+        displayName: {type: string, minLength: 1, maxLength: 100, x-go-type-skip-optional-pointer: true}
+        pushOptIn: {type: boolean}
     AccountDeletionRequest:
       description: The `password` is required of a user who has one. `closeClinic` must be true for a clinic's only member.
       type: object
       additionalProperties: false
       required: [closeClinic]
       properties:
-        password: {type: string, maxLength: 128}
+        password: {type: string, maxLength: 128, x-go-type-skip-optional-pointer: true}
         closeClinic: {type: boolean}
     TokenPair:
       type: object
@@ -830,8 +831,8 @@ components:
         name: {type: string, minLength: 1, maxLength: 100}
         kind: {$ref: '#/components/schemas/ClinicKind'}
         timeZone: {type: string, minLength: 1, maxLength: 64}
-        address: {type: string, maxLength: 300}
-        phone: {type: string, maxLength: 40}
+        address: {type: string, maxLength: 300, x-go-type-skip-optional-pointer: true}
+        phone: {type: string, maxLength: 40, x-go-type-skip-optional-pointer: true}
     ClinicUpdateRequest:
       type: object
       additionalProperties: false

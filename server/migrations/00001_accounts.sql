@@ -94,7 +94,7 @@ CREATE TABLE apple_tokens (
 );
 
 CREATE TABLE throttle_counters (
-    key_hash      bytea PRIMARY KEY,
+    key_hash      text PRIMARY KEY,
     attempt_count integer NOT NULL,
     expires_at    timestamptz NOT NULL
 );

@@ -9,6 +9,5 @@ import-mapping:
   mutations.yaml: '-'
 output-options:
   name-normalizer: ToCamelCaseWithInitialisms
-  prefer-skip-optional-pointer: true
   # The types of these routes are generated from records.yaml and mutations.yaml.
   exclude-tags: [records]

@@ -127,7 +127,7 @@ type LabLink struct {
 	UnlinkedAt       *time.Time
 }
 
-// Invitation is a request to mail a clinic's invite code. It is deleted once the mail is sent.
+// Invitation is a request to mail a clinic's invite code. It is deleted after its mail job has ended.
 type Invitation struct {
 	ID        uuid.UUID
 	ClinicID  uuid.UUID
