@@ -80,8 +80,8 @@ export function CatalogScreen({navigation}) {
       floatingButton={
         <FloatingButton label={t('list.add')} onPress={() => navigation.navigate('CatalogItemForm', {})} />
       }>
+      <SyncBanner />
       <Inset>
-        <SyncBanner />
         <SearchField value={query} onChangeText={setQuery} placeholder={t('list.search')} />
       </Inset>
       <QueryState query={catalogQuery}>

@@ -76,8 +76,8 @@ export function EvaluationSummary({patient, evaluation, catalogItems, onEdit}) {
           <Button label={t('summary.chooseDevice')} onPress={() => onEdit('diagnosis')} />
         )
       }>
+      <SyncBanner />
       <ScrollBody>
-        <SyncBanner />
         {devices.length > 0 && <DeviceList evaluation={evaluation} devices={devices} />}
         <Card isPadded>
           <Stack>
