@@ -41,7 +41,7 @@ module.exports = {
   plugins: ['import'],
   ignorePatterns: ['android/', 'build/', 'coverage/', 'ios/', 'server/', 'test-results/', '*.d.ts'],
   env: {es2022: true},
-  settings: {'import/ignore': ['node_modules']},
+  settings: {'import/ignore': ['node_modules', 'modules/[^/]+/src']},
   reportUnusedDisableDirectives: true,
   rules: {
     'import/named': 'error',

@@ -1,8 +1,8 @@
 // Runs before the app. While the frame page's switch is on, the browser reports no connection and API requests fail.
 import {isOfflineSimulated} from './offlineSetting';
 
-/** Browsers refuse this scheme without touching the network, and report a network error. */
-const UNREACHABLE_URL = 'offline://api';
+/** No blob has this URL, so a request for it fails as a network error without touching the network. */
+const UNREACHABLE_URL = `blob:${location.origin}/offline`;
 
 function resolveRequestUrl(url) {
   const isApiRequest = new URL(url, location.href).pathname.startsWith('/api/');
