@@ -4,6 +4,7 @@ import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {KeyboardProvider} from 'react-native-keyboard-controller';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {Provider as StoreProvider} from 'react-redux';
+import {AppLockGate} from './appLock/AppLockGate';
 import {UiProvider} from './components';
 import './locales/i18n';
 import {RuntimeContext} from './storage/RuntimeContext';
@@ -13,7 +14,9 @@ function RuntimeProvider({runtime, children}) {
   return (
     <RuntimeContext value={runtime}>
       <StoreProvider store={runtime.store}>
-        <QueryClientProvider client={runtime.queryClient}>{children}</QueryClientProvider>
+        <QueryClientProvider client={runtime.queryClient}>
+          <AppLockGate>{children}</AppLockGate>
+        </QueryClientProvider>
       </StoreProvider>
     </RuntimeContext>
   );

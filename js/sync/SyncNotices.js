@@ -17,7 +17,7 @@ function RemovalSheet({clinicName, unsentCount}) {
       tone="warning"
       title={t('removal.title', {clinicName})}
       message={t('removal.message', {count: unsentCount})}
-      footer={<Button label={t('common:actions.close')} onPress={close} />}
+      footer={<Button label={t('common:actions.continue')} onPress={close} />}
     />
   );
 }

@@ -21,7 +21,11 @@ export function createSyncEngine({services: {clock, random}, database, api, disp
   let hasPushFailed = false;
   let isRetryDue = false;
 
-  function reportPage({isComplete, receivedCount, totalCount}) {
+  function handlePage({isComplete, isReset, receivedCount, totalCount}) {
+    if (isReset) {
+      // The reset has queued the applied entries again.
+      requestSync();
+    }
     const progress = receivedCount < totalCount ? {receivedCount, totalCount} : null;
     dispatch(updateSyncState({isFirstSync: !isComplete, progress}));
   }
@@ -36,7 +40,7 @@ export function createSyncEngine({services: {clock, random}, database, api, disp
       return;
     }
     const {signal} = abortController;
-    const pull = () => getSuccess(pullChanges({database, api, signal, onPage: reportPage}));
+    const pull = () => getSuccess(pullChanges({database, api, signal, onPage: handlePage}));
 
     const isBackingOff = hasPushFailed && !isRetryDue;
     isRetryDue = false;

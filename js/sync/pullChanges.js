@@ -56,7 +56,7 @@ export async function applyFeedPage(transaction, {changes, cursor, hasMore, isRe
 
 /**
  * Pulls to the end of the feed.
- * @param {(progress: {isComplete: boolean, receivedCount: number, totalCount: number}) => void} options.onPage
+ * @param {(progress: {isComplete: boolean, isReset: boolean, receivedCount: number, totalCount: number}) => void} options.onPage
  */
 export async function pullChanges({database, api, signal, onPage}) {
   async function fetchPage(since) {
@@ -76,7 +76,7 @@ export async function pullChanges({database, api, signal, onPage}) {
       throw storage.reason;
     }
     receivedCount += page.changes.length;
-    onPage({...storage.value, receivedCount, totalCount: receivedCount + page.remainingCount});
+    onPage({...storage.value, isReset: page.isReset, receivedCount, totalCount: receivedCount + page.remainingCount});
     if (download.status === 'rejected') {
       throw download.reason;
     }

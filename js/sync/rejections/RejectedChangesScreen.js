@@ -33,7 +33,7 @@ function RejectionCard({rejectionId}) {
     const isConfirmed = await confirm({
       title: t('list.discardTitle'),
       message: t('list.discardMessage'),
-      confirmLabel: t('common:actions.discard'),
+      confirmLabel: t('list.discardConfirm'),
       isDestructive: true,
     });
     if (isConfirmed) {

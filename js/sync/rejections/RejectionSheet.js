@@ -19,7 +19,7 @@ function getTexts(rejection, t) {
       title: t('rejection.droppedTitle'),
       message: describeCause(rejection, t),
       copyLabel: canCopy && t('rejection.copy'),
-      closeLabel: t('common:actions.close'),
+      closeLabel: t(canCopy ? 'rejection.reviewLater' : 'common:actions.done'),
     };
   }
   const isNote = isSingleNote(rejection);
