@@ -32,3 +32,8 @@ export function getDisplayNameInitials(displayName) {
   const words = displayName.split(',')[0].trim().split(/\s+/);
   return words.length > 1 ? getInitials(words[0], words[words.length - 1]) : getInitials(words[0]);
 }
+
+/** Returns one LIKE pattern for each word of a search query, matching text that contains the word. */
+export function createContainsPatterns(query) {
+  return splitSearchTerms(query).map((term) => `%${escapeLikePattern(term)}%`);
+}
