@@ -1,0 +1,155 @@
+import {useNavigation} from '@react-navigation/native';
+import {useRef, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import fieldLimits from '../../api/generated/fieldLimits.json';
+import {
+  Banner,
+  Button,
+  FormField,
+  FormTextField,
+  Inset,
+  Screen,
+  ScrollBody,
+  useDiscardGuard,
+  useSnackbar,
+} from '../../components';
+import {formatPatientName} from '../../patients/patientText';
+import {ScanUploadBanner} from '../../scans/ScanUploadBanner';
+import {useScansById} from '../../scans/useScans';
+import {SyncBanner} from '../../sync/SyncBanner';
+import {useAsyncAction} from '../../utilities/useAsyncAction';
+import {AttachmentSection} from '../attachments/AttachmentSection';
+import {listBillingSides} from '../billing/billingLines';
+import {BillingSection} from '../billing/BillingSection';
+import {useOrderAttachments} from '../orderQueries';
+import {PresetPills, PresetStarButton} from '../presets/PresetControls';
+import {SourceOrderBanner} from '../SourceOrderBanner';
+import {DeviceCard} from './DeviceCard';
+import {DraftMenu} from './DraftMenu';
+import {FabricatorCard} from './FabricatorCard';
+import {OptionFields} from './OptionFields';
+import {ScanChoices} from './ScanChoices';
+import {useOrderForm} from './useOrderForm';
+import {useSubmitOrder} from './useSubmitOrder';
+
+export function OrderForm({order, references}) {
+  const {t} = useTranslation('orders');
+  const navigation = useNavigation();
+  const {showSnackbar, showError} = useSnackbar();
+  const runAction = useAsyncAction(showError);
+  const scrollRef = useRef(null);
+  const [missingField, setMissingField] = useState(null);
+  const editor = useOrderForm(order, references);
+  const {form, catalogItem, side, isDirty} = editor;
+  const {allowLeave} = useDiscardGuard(isDirty, {onDiscard: editor.draft.discard});
+  const {scans} = useScansById(editor.linkedScanIds);
+  const {data: attachments = []} = useOrderAttachments(order.id);
+  const isAttachmentPending = attachments.some(({uploadState}) => uploadState !== 'done');
+  const isScanPending = scans.some(({upload}) => upload.state !== 'done');
+
+  function closeEditor() {
+    allowLeave();
+    navigation.goBack();
+  }
+
+  const submitOrder = useSubmitOrder({
+    order,
+    editor,
+    onFieldMissing(fieldName) {
+      setMissingField(fieldName);
+      scrollRef.current?.scrollTo({y: 0});
+    },
+    onSubmitted() {
+      allowLeave();
+      navigation.replace('OrderDetail', {orderId: order.id});
+    },
+  });
+
+  async function saveDraftAndClose() {
+    await editor.saveDraft();
+    showSnackbar(t('editor.draftSaved'));
+    closeEditor();
+  }
+
+  const submitWith = (handler) => () => runAction(form.handleSubmit(handler));
+  const {isSubmitting} = form.formState;
+
+  return (
+    <Screen
+      title={order.number ?? t('newOrder')}
+      subtitle={[formatPatientName(order.patient), !isDirty && t('common:saved')].filter(Boolean).join(' · ')}
+      leading="close"
+      actions={
+        <>
+          {catalogItem.options.length > 0 && <PresetStarButton editor={editor} />}
+          <DraftMenu order={order} editor={editor} onDeleted={closeEditor} />
+        </>
+      }
+      footer={
+        <>
+          <Button
+            label={t('editor.saveDraft')}
+            variant="secondary"
+            isDisabled={isSubmitting}
+            onPress={submitWith(saveDraftAndClose)}
+          />
+          <Button
+            label={t('editor.submit')}
+            isDisabled={isSubmitting || isScanPending || isAttachmentPending}
+            onPress={submitWith(submitOrder)}
+          />
+        </>
+      }>
+      {(isScanPending || isAttachmentPending) && (
+        <Inset>
+          {isScanPending ? (
+            <ScanUploadBanner scans={scans} />
+          ) : (
+            <Banner icon="cloud-upload-outline" message={t('editor.attachmentPending')} />
+          )}
+        </Inset>
+      )}
+      <SyncBanner />
+      <ScrollBody ref={scrollRef}>
+        <SourceOrderBanner order={order} />
+        <DeviceCard
+          orderId={order.id}
+          editor={editor}
+          references={references}
+          isSideMissing={missingField === 'side'}
+        />
+        <FabricatorCard
+          editor={editor}
+          fabricators={references.fabricators}
+          isMissing={missingField === 'fabricator'}
+        />
+        <ScanChoices editor={editor} />
+        <OptionFields key={`${catalogItem.id}:${side}`} control={form.control} catalogItem={catalogItem} side={side}>
+          <PresetPills editor={editor} />
+        </OptionFields>
+        <FormTextField
+          control={form.control}
+          name="labInstructions"
+          label={t('labInstructions')}
+          hint={t('editor.instructionsHint')}
+          maxLength={fieldLimits.OrderInput.labInstructions.maxLength}
+          isOptional
+          multiline
+        />
+        <AttachmentSection order={order} canAdd />
+        <FormField
+          control={form.control}
+          name="billingCodes"
+          render={({value, onChange}) => (
+            <BillingSection
+              lines={value}
+              onChange={onChange}
+              suggestions={catalogItem.billingCodes}
+              sides={listBillingSides(catalogItem, side)}
+            />
+          )}
+        />
+      </ScrollBody>
+    </Screen>
+  );
+}

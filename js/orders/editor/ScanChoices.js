@@ -1,0 +1,35 @@
+import xor from 'lodash/xor';
+import {useTranslation} from 'react-i18next';
+import {CardList, CheckRow, Section} from '../../components';
+import {formatLimb} from '../../scans/scanLabels';
+import {formatTimeOrDate} from '../../utilities/dates';
+import {useServices} from '../../utilities/ServicesContext';
+import {listMatchingScans} from './orderFormValues';
+
+/** Chooses which of the evaluation's scans go to the lab. */
+export function ScanChoices({editor}) {
+  const {t} = useTranslation('orders');
+  const now = useServices().clock.now();
+  const scans = listMatchingScans(editor.evaluationScans, editor.catalogItem, editor.side);
+  const toggleScan = (scanId) =>
+    editor.form.setValue('scanIds', xor(editor.linkedScanIds, [scanId]), {shouldDirty: true});
+
+  if (scans.length === 0) {
+    return null;
+  }
+  return (
+    <Section title={t('scans')}>
+      <CardList>
+        {scans.map((scan) => (
+          <CheckRow
+            key={scan.id}
+            title={formatLimb(t, scan)}
+            subtitle={formatTimeOrDate(scan.capturedAt, now)}
+            isChecked={editor.linkedScanIds.includes(scan.id)}
+            onPress={() => toggleScan(scan.id)}
+          />
+        ))}
+      </CardList>
+    </Section>
+  );
+}

@@ -1,0 +1,74 @@
+import isEqual from 'lodash/isEqual';
+import {useForm, useWatch} from 'react-hook-form';
+import {useFormDraft} from '../../sync/useFormDraft';
+import {useWrite} from '../../sync/useWrite';
+import {resolveOrderReferences} from '../orderQueries';
+import {
+  deriveDeviceFields,
+  pickOrderPayload,
+  toFabricatorFields,
+  toOptionFormValues,
+  toOrderFormValues,
+  toOrderPayload,
+  toStoredOptionValues,
+} from './orderFormValues';
+
+const SELECTION_FIELDS = ['catalogItemId', 'evaluationId', 'labClinicId', 'fabricatorId', 'side', 'scanIds'];
+
+/** Holds the draft's form, the records that it currently names, and the functions that change and save it. */
+export function useOrderForm(order, references) {
+  const write = useWrite();
+  const toValues = (record) => toOrderFormValues(record, resolveOrderReferences(record, references).catalogItem);
+  const form = useForm({defaultValues: toValues(order), mode: 'onChange'});
+  const draft = useFormDraft({key: `order:${order.id}`, form, record: order, toValues});
+  const {isDirty} = form.formState;
+  const [catalogItemId, evaluationId, labClinicId, fabricatorId, side, scanIds] = useWatch({
+    control: form.control,
+    name: SELECTION_FIELDS,
+  });
+  const selection = resolveOrderReferences({catalogItemId, evaluationId, labClinicId, fabricatorId}, references);
+  const evaluationScans = references.scans.filter((scan) => scan.evaluationId === evaluationId);
+  const linkedScanIds = scanIds.filter((scanId) => evaluationScans.some(({id}) => id === scanId));
+
+  function changeValues(changes) {
+    form.reset({...form.getValues(), ...changes}, {keepDefaultValues: true});
+  }
+
+  function getStoredOptions() {
+    return toStoredOptionValues(selection.catalogItem, side, form.getValues('options'));
+  }
+
+  /** Changes the evaluation, the device or the side, and keeps each option value that is still valid. */
+  function changeDevice({
+    evaluation = selection.evaluation,
+    catalogItem = selection.catalogItem,
+    requestedSide = side,
+  }) {
+    const scans = references.scans.filter((scan) => scan.evaluationId === evaluation.id);
+    const fields = deriveDeviceFields({evaluation, catalogItem, requestedSide, scans});
+    changeValues({...fields, options: toOptionFormValues(catalogItem, fields.side, getStoredOptions())});
+  }
+
+  /** Adds the save to a batch and returns the saved copy. It adds nothing when the draft would not change. */
+  function addSave(batch, overrides = {}) {
+    const base = draft.getBase();
+    const payload = {...toOrderPayload(form.getValues(), selection.catalogItem), scanIds: linkedScanIds, ...overrides};
+    return isEqual(payload, pickOrderPayload(base)) ? base : batch.save('order', {base, payload});
+  }
+
+  return {
+    form,
+    draft,
+    isDirty,
+    ...selection,
+    side,
+    evaluationScans,
+    linkedScanIds,
+    changeDevice,
+    changeFabricator: (fabricator) => changeValues(toFabricatorFields(fabricator)),
+    changeOptions: (values) => changeValues({options: toOptionFormValues(selection.catalogItem, side, values)}),
+    getStoredOptions,
+    addSave,
+    saveDraft: async () => draft.markSaved(await write((batch) => addSave(batch))),
+  };
+}
