@@ -1,4 +1,5 @@
 import {expect} from '@playwright/test';
+import {openTab} from './support/deviceActions';
 
 export const SOLID_AFO_MEASUREMENTS = {
   'Calf circumference': '362',
@@ -11,6 +12,11 @@ export const SOLID_AFO_MEASUREMENTS = {
 
 export function pressButton(page, name) {
   return page.getByRole('button', {name, exact: true}).click();
+}
+
+export async function openPatient(page, patient) {
+  await openTab(page, 'Patients');
+  await page.getByRole('button', {name: patient.lastName}).click();
 }
 
 /** Fills the diagnosis step. sideLabel is "Left", "Right" or "Bilateral". */

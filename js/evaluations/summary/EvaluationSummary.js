@@ -15,6 +15,8 @@ import {
   Stack,
   Text,
 } from '../../components';
+import {ScanCard} from '../../scans/ScanCard';
+import {useEvaluationScans} from '../../scans/useScans';
 import {useRecord} from '../../storage/queryHooks';
 import {PendingMark} from '../../sync/PendingMark';
 import {SyncBanner} from '../../sync/SyncBanner';
@@ -31,6 +33,7 @@ export function EvaluationSummary({patient, evaluation, catalogItems, onEdit}) {
   const {t} = useTranslation('evaluations');
   const navigation = useNavigation();
   const {data: clinician} = useRecord('member', evaluation.clinicianId);
+  const {scans} = useEvaluationScans(evaluation.id);
   const [isChoosingDevice, setIsChoosingDevice] = useState(false);
   const {side, level, weightKg, activityLevel, diagnoses, measurements, notes} = evaluation;
   const devices = findDevices(catalogItems, evaluation.catalogItemIds);
@@ -113,6 +116,12 @@ export function EvaluationSummary({patient, evaluation, catalogItems, onEdit}) {
               <MeasurementTable key={group.bodyRegion} group={group} entries={measurements.map(toEntry)} />
             ))}
           </Stack>,
+        )}
+        {renderSection(
+          'scan',
+          scans.length > 0
+            ? scans.map(({id}) => <ScanCard key={id} scanId={id} />)
+            : renderTextCard('', t('summary.noScans')),
         )}
       </ScrollBody>
       <SelectSheet
