@@ -8,6 +8,7 @@ import {
   createTestPatient,
 } from '../../../dev/testing/fixtures';
 import {renderScreen} from '../../../dev/testing/renderScreen';
+import {setPreference} from '../../storage/preferencesSlice';
 import {EvaluationScreen} from '../EvaluationScreen';
 import {PatientEvaluationSection} from '../PatientEvaluationSection';
 
@@ -213,6 +214,42 @@ describe('measurement step', () => {
     await screen.findByRole('heading', {name: 'Scan'});
 
     expect(await view.getOutbox()).toEqual([]);
+  });
+});
+
+describe('scan step', () => {
+  async function acceptScanValues(scanValues, overrides) {
+    const evaluation = createEvaluation(overrides);
+    const view = await renderEvaluation(evaluation, {params: {step: 'scan'}});
+    await view.runOperation(() =>
+      view.runtime.store.dispatch(setPreference({key: `scanValues:${evaluation.id}`, value: scanValues})),
+    );
+    return view;
+  }
+
+  test('saves a scan value on its own side', async () => {
+    const view = await acceptScanValues([{key: 'calfCircumference', side: 'left', valueMm: 310}], {side: 'bilateral'});
+
+    expect((await findLastPayload(view)).measurements).toMatchObject([
+      {side: 'right', value: 335, source: 'manual'},
+      {side: 'right', value: 245, source: 'manual'},
+      {key: 'calfCircumference', side: 'left', value: 310, source: 'scan'},
+    ]);
+  });
+
+  test('saves the chosen source for each value that differs from a manual one', async () => {
+    const view = await acceptScanValues([
+      {key: 'calfCircumference', side: 'right', valueMm: 341},
+      {key: 'footLength', side: 'right', valueMm: 250},
+    ]);
+
+    await press('By hand 245 mm', 'radio');
+    await press('Save measurements');
+
+    expect((await findLastPayload(view)).measurements).toMatchObject([
+      {value: 341, source: 'scan'},
+      {value: 245, source: 'manual'},
+    ]);
   });
 });
 
