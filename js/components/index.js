@@ -21,6 +21,7 @@ export {FieldFrame} from './inputs/FieldFrame';
 export {FormField, FormTextField} from './inputs/FormFields';
 export {PickerField} from './inputs/PickerField';
 export {Pills} from './inputs/Pills';
+export {RadioList} from './inputs/RadioList';
 export {SearchField} from './inputs/SearchField';
 export {SegmentedControl} from './inputs/SegmentedControl';
 export {SelectField} from './inputs/SelectField';

@@ -8,6 +8,7 @@ import clinic from './en/clinic.json';
 import common from './en/common.json';
 import deliveries from './en/deliveries.json';
 import evaluations from './en/evaluations.json';
+import fabricators from './en/fabricators.json';
 import notifications from './en/notifications.json';
 import orders from './en/orders.json';
 import patients from './en/patients.json';
@@ -33,6 +34,7 @@ i18n.use(initReactI18next).init({
       common,
       deliveries,
       evaluations,
+      fabricators,
       notifications,
       orders,
       patients,

@@ -3,6 +3,7 @@ import {createStackNavigator} from '@react-navigation/stack';
 import {useMemo} from 'react';
 import {useReducedMotion} from 'react-native-reanimated';
 import {useSession} from '../account/session/sessionHooks';
+import {PushNotifications} from '../notifications/PushNotifications';
 import {SyncNotices} from '../sync/SyncNotices';
 import {createNavigationTheme} from '../theme/libraryThemes';
 import {useTheme} from '../theme/theme';
@@ -60,10 +61,12 @@ export function RootNavigator() {
 
   return (
     <NavigationContainer ref={navigationRef} theme={navigationTheme} documentTitle={{enabled: false}}>
-      <Stack.Navigator screenOptions={{headerShown: false, cardStyle: {flex: 1}, ...(isMotionReduced && {animation: 'none'})}}>
+      <Stack.Navigator
+        screenOptions={{headerShown: false, cardStyle: {flex: 1}, ...(isMotionReduced && {animation: 'none'})}}>
         <Stack.Group navigationKey={accessState}>{Object.entries(routes).map(renderStackScreen)}</Stack.Group>
       </Stack.Navigator>
       <SyncNotices />
+      {session.isActive && <PushNotifications />}
     </NavigationContainer>
   );
 }

@@ -2,10 +2,12 @@ import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {useSession} from '../account/session/sessionHooks';
 import {useSignOut} from '../account/useSignOut';
+import {AppLockSettingRow} from '../appLock/AppLockSettingRow';
 import {LabCodeSection} from '../clinic/labs/LabCodeSection';
 import {useActiveLabLinks} from '../clinic/labs/labQueries';
 import {usePendingMemberCount} from '../clinic/members/memberQueries';
 import {Avatar, CardList, Chip, ListRow, ScrollBody, Section, TabScreen} from '../components';
+import {NotificationSettingRow} from '../notifications/NotificationSettingRow';
 import {useSyncNow, useSyncStatus} from '../sync/syncHooks';
 import {getDisplayNameInitials} from '../utilities/text';
 import {SyncStatusRow} from './SyncStatusRow';
@@ -69,11 +71,22 @@ export function SettingsScreen() {
             <RouteRow routeName="ClinicDetails" icon="hospital-building" title={t('clinic:details.title')} />
             {isAdmin && <MembersRow />}
             {!isLab && <LabsRow />}
+            {!isLab && <RouteRow routeName="Fabricators" icon="hammer-wrench" title={t('fabricators:title')} />}
             {!isLab && isAdmin && <RouteRow routeName="Catalog" icon="book-open-outline" title={t('catalog')} />}
           </CardList>
         </Section>
+        {(isAdmin || !isLab) && (
+          <Section title={t('sections.records')}>
+            <CardList>
+              {!isLab && <RouteRow routeName="RecentlyDeleted" icon="delete-restore" title={t('recentlyDeleted')} />}
+              {isAdmin && <RouteRow routeName="AuditLog" icon="history" title={t('audit.title')} />}
+            </CardList>
+          </Section>
+        )}
         <Section title={t('sections.device')}>
           <CardList>
+            <NotificationSettingRow />
+            <AppLockSettingRow />
             <SyncStatusRow />
             {rejectedCount > 0 && (
               <RouteRow

@@ -2,7 +2,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSession} from '../../account/session/sessionHooks';
 import {SubmitErrorBanner} from '../../account/SubmitErrorBanner';
-import {Banner, BottomSheet, Button, CardList, CheckRow, useSnackbar} from '../../components';
+import {Banner, BottomSheet, Button, RadioList, useSnackbar} from '../../components';
 import {formatShortDate, formatTime} from '../../utilities/dates';
 import {useServices} from '../../utilities/ServicesContext';
 import {ROLES_BY_CLINIC_KIND} from '../clinicSchemas';
@@ -10,20 +10,24 @@ import {useMemberMutation} from './memberQueries';
 
 function RoleChoice({clinicKind, value, onChange}) {
   const {t} = useTranslation('clinic');
-  return (
-    <CardList role="radiogroup" aria-label={t('members.role')}>
-      {ROLES_BY_CLINIC_KIND[clinicKind].map((role) => (
-        <CheckRow key={role} role="radio" title={t(`common:role.${role}`)} subtitle={t(`roleDescription.${clinicKind}.${role}`)} isChecked={role === value} onPress={() => onChange(role)} />
-      ))}
-    </CardList>
-  );
+  const options = ROLES_BY_CLINIC_KIND[clinicKind].map((role) => ({
+    value: role,
+    label: t(`common:role.${role}`),
+    description: t(`roleDescription.${clinicKind}.${role}`),
+  }));
+  return <RadioList aria-label={t('members.role')} options={options} value={value} onChange={onChange} />;
 }
 
 function LastSyncBanner({lastSyncAt}) {
   const {t} = useTranslation('clinic');
   const now = useServices().clock.now();
   return lastSyncAt ? (
-    <Banner tone="warning" icon="sync" title={t('members.lastSync', {date: formatShortDate(lastSyncAt, now), time: formatTime(lastSyncAt)})} message={t('members.unsentWork')} />
+    <Banner
+      tone="warning"
+      icon="sync"
+      title={t('members.lastSync', {date: formatShortDate(lastSyncAt, now), time: formatTime(lastSyncAt)})}
+      message={t('members.unsentWork')}
+    />
   ) : (
     <Banner tone="neutral" icon="sync-off" message={t('members.neverSynced')} />
   );
@@ -80,7 +84,13 @@ export function MemberSheet({member, onClose}) {
   ) : (
     <>
       <Button isDisabled={role === member.role} {...createActionProps('changeRole', {method: 'patch', body: {role}})} />
-      {member.id !== session.member.id && <Button variant="dangerText" label={t('members.removeFromClinic')} onPress={() => setIsConfirmingRemoval(true)} />}
+      {member.id !== session.member.id && (
+        <Button
+          variant="dangerText"
+          label={t('members.removeFromClinic')}
+          onPress={() => setIsConfirmingRemoval(true)}
+        />
+      )}
     </>
   );
 

@@ -4,22 +4,22 @@ import {useSessionActions} from '../../account/session/sessionHooks';
 import {SubmitErrorBanner} from '../../account/SubmitErrorBanner';
 import {useApiForm} from '../../account/useApiForm';
 import {useApiRequest} from '../../account/useApiRequest';
-import {Button, CardList, CheckRow, FormField, Screen, ScrollBody, useDiscardGuard} from '../../components';
+import {Button, FormField, RadioList, Screen, ScrollBody, useDiscardGuard} from '../../components';
 import {ClinicFields} from '../ClinicFields';
 import {clinicCreationSchema} from '../clinicSchemas';
 import {getDeviceTimeZone} from '../timeZones';
 
 const ICONS_BY_KIND = {practice: 'hospital-building', lab: 'factory'};
 
-function ClinicKindChoice({value, onChange}) {
+function ClinicKindChoice(field) {
   const {t} = useTranslation('clinic');
-  return (
-    <CardList role="radiogroup" aria-label={t('fields.kind')}>
-      {Object.entries(ICONS_BY_KIND).map(([kind, icon]) => (
-        <CheckRow key={kind} role="radio" icon={icon} title={t(`kind.${kind}`)} subtitle={t(`kindDescription.${kind}`)} isChecked={kind === value} onPress={() => onChange(kind)} />
-      ))}
-    </CardList>
-  );
+  const options = Object.entries(ICONS_BY_KIND).map(([kind, icon]) => ({
+    value: kind,
+    icon,
+    label: t(`kind.${kind}`),
+    description: t(`kindDescription.${kind}`),
+  }));
+  return <RadioList aria-label={t('fields.kind')} options={options} {...field} />;
 }
 
 export function CreateClinicScreen() {

@@ -27,11 +27,11 @@ export function TabScreen({title, eyebrow, action, floatingButton, children}) {
         </View>
         {action}
       </Row>
-      {banner}
     </Inset>
   );
   return (
     <ScreenFrame header={header} floatingButton={floatingButton}>
+      {banner}
       {children}
     </ScreenFrame>
   );

@@ -6,6 +6,9 @@ import {LabsScreen} from '../../clinic/labs/LabsScreen';
 import {LinkLabScreen} from '../../clinic/labs/LinkLabScreen';
 import {InviteMemberScreen} from '../../clinic/members/InviteMemberScreen';
 import {MembersScreen} from '../../clinic/members/MembersScreen';
+import {FabricatorFormScreen} from '../../fabricators/FabricatorFormScreen';
+import {FabricatorsScreen} from '../../fabricators/FabricatorsScreen';
+import {AuditLogScreen} from '../../settings/audit/AuditLogScreen';
 import {ProfileScreen} from '../../settings/ProfileScreen';
 
 /** Stack screens by route name. */
@@ -17,10 +20,13 @@ export const settingsRoutes = {
   ClinicDetails: ClinicDetailsScreen,
   Labs: LabsScreen,
   LinkLab: LinkLabScreen,
+  Fabricators: FabricatorsScreen,
+  FabricatorForm: FabricatorFormScreen,
 };
 
 /** Stack screens that exist only while the user is an admin. */
 export const adminRoutes = {
   Members: MembersScreen,
   InviteMember: InviteMemberScreen,
+  AuditLog: AuditLogScreen,
 };
