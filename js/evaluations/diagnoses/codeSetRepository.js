@@ -1,6 +1,6 @@
 import chunk from 'lodash/chunk';
 
-import {joinSearchWords, splitDiagnosisWords} from './diagnosisText';
+import {joinSearchWords, splitDiagnosisWords, toWordStartPattern} from './diagnosisText';
 
 const CATEGORY_LENGTH = 3;
 const CODES_PER_CHUNK = 1000;
@@ -64,7 +64,7 @@ export function queryCodes(database, codes) {
  */
 export function searchCodeSet(database, searchWords, limit) {
   const createCondition = (table) => searchWords.map(() => `instr(${table}.search_text, ?)`).join(' AND ');
-  const patterns = searchWords.map((word) => ` ${word}`);
+  const patterns = searchWords.map(toWordStartPattern);
   return database.query(
     `SELECT c.code, c.label FROM diagnosis_categories g CROSS JOIN diagnosis_codes c ON c.category = g.category
      WHERE ${createCondition('g')} AND ${createCondition('c')} ORDER BY g.category, c.code LIMIT ?`,

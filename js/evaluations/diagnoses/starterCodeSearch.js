@@ -4,7 +4,7 @@ import without from 'lodash/without';
 
 import aliases from '../../../json/diagnosisAliases.json';
 import starterCodes from '../../../json/diagnosisCodes.json';
-import {joinSearchWords, splitDiagnosisWords} from './diagnosisText';
+import {joinSearchWords, splitDiagnosisWords, toWordStartPattern} from './diagnosisText';
 
 const getSearchIndex = once(() =>
   starterCodes.map(([code, label]) => {
@@ -24,9 +24,8 @@ const getAliasCodesByPhrase = once(
  */
 export function searchStarterCodes(searchWords) {
   const aliasCodes = getAliasCodesByPhrase().get(without(searchWords, 'left', 'right').join(' ')) ?? [];
-  const matches = getSearchIndex().filter(({searchText}) =>
-    searchWords.every((word) => searchText.includes(` ${word}`)),
-  );
+  const patterns = searchWords.map(toWordStartPattern);
+  const matches = getSearchIndex().filter(({searchText}) => patterns.every((pattern) => searchText.includes(pattern)));
   const getRank = ({code}) => (aliasCodes.includes(code) ? aliasCodes.indexOf(code) : aliasCodes.length);
   return sortBy(matches, getRank).map(({code, label}) => ({code, label}));
 }
