@@ -50,3 +50,4 @@ export {ErrorState, NoResults, RecordRemoved} from './states/MessageStates';
 export {QueryState} from './states/QueryState';
 export {ListSkeleton, Skeleton} from './states/Skeleton';
 export {UiProvider} from './UiProvider';
+export {useHardwareBackPress} from './useHardwareBackPress';

@@ -1,31 +1,15 @@
-import {useFocusEffect} from '@react-navigation/native';
-import {useCallback, useState} from 'react';
-import {BackHandler, Keyboard, StyleSheet, View} from 'react-native';
+import {useIsFocused} from '@react-navigation/native';
+import {useState} from 'react';
+import {Keyboard, StyleSheet, View} from 'react-native';
 import {useSession} from '../account/session/sessionHooks';
 import {usePendingMemberCount} from '../clinic/members/memberQueries';
-import {ErrorBoundary, TabBannerContext} from '../components';
+import {ErrorBoundary, TabBannerContext, useHardwareBackPress} from '../components';
 import {useCodeSetUpdate} from '../evaluations/diagnoses/useCodeSetUpdate';
 import {SyncBanner} from '../sync/SyncBanner';
 import {LAB_TABS, PRACTICE_TABS} from './homeTabs';
 import {TabBar} from './TabBar';
 
 const syncBanner = <SyncBanner />;
-
-/** Makes Android's back button select the first tab before it leaves the app. */
-function useBackToFirstTab(navigation, selectedName, firstName) {
-  useFocusEffect(
-    useCallback(() => {
-      if (selectedName === firstName) {
-        return undefined;
-      }
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        navigation.setParams({tab: firstName});
-        return true;
-      });
-      return () => subscription.remove();
-    }, [navigation, selectedName, firstName]),
-  );
-}
 
 /** Shows the tab named by route.params.tab. A tab mounts when first selected and then keeps its state. */
 export function HomeScreen({navigation, route}) {
@@ -37,7 +21,7 @@ export function HomeScreen({navigation, route}) {
   if (!mountedNames.includes(selectedName)) {
     setMountedNames([...mountedNames, selectedName]);
   }
-  useBackToFirstTab(navigation, selectedName, tabs[0].name);
+  useHardwareBackPress(() => selectTab(tabs[0].name), useIsFocused() && selectedName !== tabs[0].name);
   useCodeSetUpdate();
 
   function selectTab(name) {

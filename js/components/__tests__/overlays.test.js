@@ -1,6 +1,6 @@
 import {act, fireEvent, render, screen} from '@testing-library/react-native';
 import range from 'lodash/range';
-import {BackHandler} from 'react-native';
+import {BackHandler, Platform} from 'react-native';
 import {renderScreen} from '../../../dev/testing/renderScreen';
 import {Screen, SelectField, Text, UiProvider, useDialogs, useDiscardGuard} from '..';
 
@@ -26,6 +26,8 @@ function pressButton(name) {
   return act(async () => fireEvent.press(screen.getByRole('button', {name})));
 }
 
+afterEach(() => jest.restoreAllMocks());
+
 describe('confirm', () => {
   const options = {title: 'Delete draft?', confirmLabel: 'Delete'};
 
@@ -42,6 +44,7 @@ describe('confirm', () => {
   });
 
   test('resolves to false on the hardware back button', async () => {
+    jest.replaceProperty(Platform, 'OS', 'android');
     const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
     const onResolve = await renderDialogs()('confirm', options);
 

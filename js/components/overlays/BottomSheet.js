@@ -1,7 +1,7 @@
 import {NavigationContext} from '@react-navigation/native';
-import {useContext, useEffect, useEffectEvent} from 'react';
+import {useContext, useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
-import {BackHandler, Keyboard, Pressable, ScrollView, StyleSheet, View} from 'react-native';
+import {Keyboard, Pressable, ScrollView, StyleSheet, View} from 'react-native';
 import {KeyboardAvoidingView} from 'react-native-keyboard-controller';
 import {Portal} from 'react-native-paper';
 import Animated, {FadeIn, FadeOut, SlideInDown, SlideOutDown} from 'react-native-reanimated';
@@ -12,6 +12,7 @@ import {IconButton} from '../basics/IconButton';
 import {IconTile} from '../basics/IconTile';
 import {Text} from '../basics/Text';
 import {layoutStyles, Row, Stack} from '../layout/Containers';
+import {useHardwareBackPress} from '../useHardwareBackPress';
 import {useSheetRegistration} from './SheetHost';
 
 const ENTER_DURATION_MS = 240;
@@ -95,17 +96,8 @@ function OpenSheet(props) {
   const theme = useTheme();
   const navigation = useContext(NavigationContext);
   useSheetRegistration();
-
-  const handleBackPress = useEffectEvent(() => {
-    props.onClose?.();
-    return true;
-  });
-
-  useEffect(() => {
-    Keyboard.dismiss();
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
-    return () => subscription.remove();
-  }, []);
+  useHardwareBackPress(props.onClose);
+  useEffect(() => Keyboard.dismiss(), []);
 
   // A portal renders outside the screen, so the screen's theme and navigation are provided again.
   return (
