@@ -6,8 +6,8 @@ import {getLiveViewMesh, PROGRESS_STEPS} from './legReplay';
 
 const WALL_COLOR = '#2A3133';
 const CAMERA_PITCH = 0.14;
-/** The point of the floor, in millimetres along the foot, that stays in the middle of the picture. */
-const PIVOT_X = 45;
+/** The simulated orbit starts in front of the leg, on the +x side. */
+const START_AZIMUTH = Math.PI / 2;
 const SHADE_COUNT = 24;
 const SKIN_RGB = [186, 146, 124];
 const SCANNED_RGB = [76, 184, 176];
@@ -15,9 +15,9 @@ const SCANNED_RGB = [76, 184, 176];
 /** Orthographic projection: x right, y down, z toward the camera. */
 function projectVertices(vertices, azimuth) {
   return vertices.map(([x, y, z]) => {
-    const depth = (x - PIVOT_X) * Math.sin(azimuth) + z * Math.cos(azimuth);
+    const depth = x * Math.sin(azimuth) + z * Math.cos(azimuth);
     return [
-      (x - PIVOT_X) * Math.cos(azimuth) - z * Math.sin(azimuth),
+      x * Math.cos(azimuth) - z * Math.sin(azimuth),
       depth * Math.sin(CAMERA_PITCH) - y * Math.cos(CAMERA_PITCH),
       depth * Math.cos(CAMERA_PITCH) + y * Math.sin(CAMERA_PITCH),
     ];
@@ -36,7 +36,7 @@ function computeShade([a, b, c]) {
 /** Returns one SVG path for each color, which is far fewer elements than one for each triangle. */
 function buildPaths(stepIndex) {
   const {vertices, triangles, triangleCounts} = getLiveViewMesh();
-  const points = projectVertices(vertices, (2 * Math.PI * (stepIndex ?? 0)) / PROGRESS_STEPS.length);
+  const points = projectVertices(vertices, START_AZIMUTH + (2 * Math.PI * (stepIndex ?? 0)) / PROGRESS_STEPS.length);
   const scannedTriangleCount = stepIndex === null ? 0 : triangleCounts[stepIndex];
   const pathsByColor = {};
   triangles.forEach((triangle, triangleIndex) => {
@@ -71,7 +71,7 @@ export const FakeCameraImage = memo(function CameraImage({stepIndex, style}) {
         </Defs>
         <Rect x={-2000} y={-2000} width={4000} height={2000} fill={WALL_COLOR} />
         <Rect x={-2000} y={-110} width={4000} height={800} fill="url(#floor)" />
-        <Ellipse cx={0} cy={-6} rx={150} ry={22} fill="#000000" fillOpacity={0.18} />
+        <Ellipse cx={0} cy={-8} rx={130} ry={24} fill="#000000" fillOpacity={0.18} />
         {buildPaths(stepIndex).map(({color, isScanned, data}) => (
           <Path
             key={color}

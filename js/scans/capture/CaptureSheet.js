@@ -15,7 +15,7 @@ const QUESTION_APPEARANCE = {
   incomplete: {icon: 'cube-off-outline', tone: 'warning', confirmVariant: 'secondary'},
   partial: {icon: 'circle-slice-6', tone: 'warning', confirmVariant: 'secondary'},
   restart: {icon: 'restart', tone: 'warning', confirmVariant: 'secondary'},
-  discard: {icon: 'delete-outline', tone: 'error', confirmVariant: 'danger'},
+  discard: {icon: 'delete-outline', tone: 'error', dismissVariant: 'secondary', confirmVariant: 'danger'},
 };
 
 /** The scanning tips, or the question named by `sheet`: {name, onConfirm}. */
@@ -42,7 +42,7 @@ export function CaptureSheet({sheet, progress, onClose}) {
     );
   }
 
-  const {icon, tone, confirmVariant} = QUESTION_APPEARANCE[sheet.name];
+  const {icon, tone, dismissVariant, confirmVariant} = QUESTION_APPEARANCE[sheet.name];
   const message = t(`questions.${sheet.name}.message`, {
     pointCount: progress.pointCount,
     minimumPointCount: MIN_VERTEX_COUNT,
@@ -58,7 +58,7 @@ export function CaptureSheet({sheet, progress, onClose}) {
       onClose={onClose}
       footer={
         <>
-          <Button label={t(`questions.${sheet.name}.dismiss`)} onPress={onClose} />
+          <Button label={t(`questions.${sheet.name}.dismiss`)} variant={dismissVariant} onPress={onClose} />
           <Button label={t(`questions.${sheet.name}.confirm`)} variant={confirmVariant} onPress={sheet.onConfirm} />
         </>
       }
