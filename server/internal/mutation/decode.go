@@ -43,7 +43,7 @@ type decodedMutation struct {
 // decodeBatch parses the body of POST /sync. It returns an error only for a body whose items cannot be told apart by id.
 func (c contract) decodeBatch(body []byte) ([]decodedMutation, error) {
 	var request struct {
-		Mutations []json.RawMessage `json:"mutations"`
+		Mutations []map[string]json.RawMessage `json:"mutations"`
 	}
 	if json.Unmarshal(body, &request) != nil || request.Mutations == nil {
 		return nil, model.NewFieldError("mutations", model.FieldInvalid)
@@ -53,15 +53,15 @@ func (c contract) decodeBatch(body []byte) ([]decodedMutation, error) {
 			len(request.Mutations), c.maxMutationCount)
 	}
 	batch := make([]decodedMutation, len(request.Mutations))
-	for index, data := range request.Mutations {
-		err := c.decodeMutation(data, &batch[index])
+	for index, item := range request.Mutations {
+		var id *uuid.UUID
+		if json.Unmarshal(item["id"], &id) != nil || id == nil {
+			return nil, model.NewFieldError(fmt.Sprintf("mutations.%d.id", index), model.FieldInvalid)
+		}
+		err := c.decodeMutation(item, &batch[index])
 		if violations, isInvalid := errors.AsType[*api.ValidationError](err); isInvalid {
-			id, hasID := extractID(data)
-			if !hasID {
-				return nil, model.NewFieldError(fmt.Sprintf("mutations.%d.id", index), model.FieldInvalid)
-			}
 			batch[index] = decodedMutation{
-				Mutation:        payload.Mutation{ID: id},
+				Mutation:        payload.Mutation{ID: *id},
 				validationError: &model.Error{Code: model.CodeInvalidRequest, Message: err.Error(), Fields: violations.Fields},
 			}
 		} else if err != nil {
@@ -71,21 +71,18 @@ func (c contract) decodeBatch(body []byte) ([]decodedMutation, error) {
 	return batch, nil
 }
 
-func (c contract) decodeMutation(data json.RawMessage, decoded *decodedMutation) (err error) {
-	if err := api.Decode(contractFileName, "Mutation", data, &decoded.Mutation); err != nil {
+// decodeMutation validates the envelope and the payload apart, so that a payload's field paths start at the payload.
+func (c contract) decodeMutation(item map[string]json.RawMessage, decoded *decodedMutation) error {
+	payloadData := item["payload"]
+	item["payload"] = json.RawMessage("{}")
+	envelope, err := json.Marshal(item)
+	if err != nil {
+		return err
+	}
+	if err := api.Decode(contractFileName, "Mutation", envelope, &decoded.Mutation); err != nil {
 		return err
 	}
 	schemaName := c.payloadSchemaNames[string(decoded.Type)].(string)
-	decoded.input, err = handlers[decoded.Type].decode(schemaName, decoded.Payload)
+	decoded.input, err = handlers[decoded.Type].decode(schemaName, payloadData)
 	return err
-}
-
-func extractID(data json.RawMessage) (uuid.UUID, bool) {
-	var item struct {
-		ID *uuid.UUID `json:"id"`
-	}
-	if json.Unmarshal(data, &item) != nil || item.ID == nil {
-		return uuid.Nil, false
-	}
-	return *item.ID, true
 }

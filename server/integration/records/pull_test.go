@@ -1,0 +1,96 @@
+package records_test
+
+import (
+	"context"
+	"sync"
+	"testing"
+
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"trimline/server/internal/apptest"
+	"trimline/server/internal/changefeed"
+	"trimline/server/internal/model"
+	"trimline/server/internal/recordtest"
+)
+
+func TestNewPracticeHasThirteenStarterDevices(t *testing.T) {
+	t.Parallel()
+	server := apptest.GetServer(t)
+
+	practice := recordtest.NewDevice(server.CreateClinic(t, model.ClinicKindPractice))
+
+	assert.Len(t, practice.ListRecords(t, "catalogItem"), 13)
+}
+
+func TestPullReturnsEachChangedRecordOnce(t *testing.T) {
+	f := createFixture(t)
+	f.Practice.Pull(t)
+	cursor := f.Practice.Cursor
+	f.Practice.Apply(t, "savePatient", f.PatientID, recordtest.NewPatientInput())
+	f.Practice.Apply(t, "savePatient", f.PatientID, recordtest.NewPatientInput())
+
+	page := f.Practice.PullPage(t, cursor)
+
+	require.Len(t, page.Changes, 1)
+	assert.EqualValues(t, 3, page.Changes[0].Record["version"])
+}
+
+func TestLongFeedIsPagedWithARemainingCount(t *testing.T) {
+	f := createFixture(t)
+	f.Practice.Pull(t)
+	for _, count := range []int{1000, 1000, 30} {
+		f.Practice.RequireApplied(t, newPatientCreates(f, count)...)
+	}
+
+	first := f.Practice.PullPage(t, f.Practice.Cursor)
+	second := f.Practice.PullPage(t, first.Cursor)
+
+	assert.Equal(t, []any{2000, true, 30}, []any{len(first.Changes), first.HasMore, first.RemainingCount})
+	assert.Equal(t, []any{30, false, 0}, []any{len(second.Changes), second.HasMore, second.RemainingCount})
+}
+
+func TestCursorOfAnotherClinicResetsThePull(t *testing.T) {
+	f := createFixture(t)
+	f.Practice.Pull(t)
+
+	page := f.Lab.PullPage(t, f.Practice.Cursor)
+
+	assert.True(t, page.IsReset)
+	assert.Equal(t, f.Lab.PullPage(t, "").Changes, page.Changes)
+}
+
+func TestRotatedEpochResetsThePull(t *testing.T) {
+	f := createIsolatedFixture(t)
+	f.Practice.Pull(t)
+	require.NoError(t, changefeed.RotateEpoch(t.Context(), f.Server.DB))
+
+	page := f.Practice.PullPage(t, f.Practice.Cursor)
+
+	assert.True(t, page.IsReset)
+	assert.NotEmpty(t, page.Changes)
+}
+
+func TestPullDuringConcurrentWritesMissesNoRecord(t *testing.T) {
+	f := createFixture(t)
+	const writerCount, batchCount, batchSize = 8, 6, 5
+	var writers sync.WaitGroup
+	for range writerCount {
+		writers.Go(func() {
+			for range batchCount {
+				f.Practice.RequireApplied(t, newPatientCreates(f, batchSize)...)
+			}
+		})
+	}
+	writing, finishWriting := context.WithCancel(t.Context())
+	go func() {
+		writers.Wait()
+		finishWriting()
+	}()
+
+	for writing.Err() == nil {
+		f.Practice.Pull(t)
+	}
+
+	assert.Len(t, f.Practice.ListRecords(t, "patient"), 1+writerCount*batchCount*batchSize)
+}
