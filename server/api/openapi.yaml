@@ -421,12 +421,12 @@ paths:
       parameters:
         - name: recordId
           in: query
-          description: Only the events of this record.
-          schema: {type: string, format: uuid}
+          description: Only the events of these records. Up to 100 ids, separated by commas.
+          schema: {type: string}
         - name: memberId
           in: query
-          description: Only the events that this member caused.
-          schema: {type: string, format: uuid}
+          description: Only the events that these members caused. Up to 100 ids, separated by commas.
+          schema: {type: string}
         - name: action
           in: query
           description: Only these actions, separated by commas.

@@ -121,10 +121,10 @@ type Entry struct {
 
 // Filter narrows a listing. A zero field matches every entry.
 type Filter struct {
-	RecordID uuid.UUID
-	MemberID uuid.UUID
-	Actions  []string
-	BeforeID int64
+	RecordIDs []uuid.UUID
+	MemberIDs []uuid.UUID
+	Actions   []string
+	BeforeID  int64
 }
 
 // Log reads the audit log.
@@ -135,11 +135,11 @@ type Log struct {
 // ListEntries returns one page of the clinic's entries, newest first, and whether older ones match.
 func (l *Log) ListEntries(ctx context.Context, clinicID uuid.UUID, filter Filter) ([]Entry, bool, error) {
 	query := l.DB.WithContext(ctx).Table("audit_events").Where("clinic_id = ?", clinicID)
-	if filter.RecordID != uuid.Nil {
-		query = query.Where("record_id = ?", filter.RecordID)
+	if len(filter.RecordIDs) > 0 {
+		query = query.Where("record_id IN ?", filter.RecordIDs)
 	}
-	if filter.MemberID != uuid.Nil {
-		query = query.Where("member_id = ?", filter.MemberID)
+	if len(filter.MemberIDs) > 0 {
+		query = query.Where("member_id IN ?", filter.MemberIDs)
 	}
 	if len(filter.Actions) > 0 {
 		query = query.Where("action IN ?", filter.Actions)

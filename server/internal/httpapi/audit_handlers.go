@@ -13,6 +13,8 @@ import (
 	"trimline/server/internal/model"
 )
 
+const maxFilterIDCount = 100
+
 var actionListPattern = regexp.MustCompile(`^[A-Za-z]+(,[A-Za-z]+)*$`)
 
 func (s *server) listAuditEvents(c fiber.Ctx) error {
@@ -42,10 +44,10 @@ func (s *server) listAuditEvents(c fiber.Ctx) error {
 }
 
 func parseAuditFilter(c fiber.Ctx) (filter audit.Filter, err error) {
-	if filter.RecordID, err = parseQueryID(c, "recordId"); err != nil {
+	if filter.RecordIDs, err = parseQueryIDs(c, "recordId"); err != nil {
 		return audit.Filter{}, err
 	}
-	if filter.MemberID, err = parseQueryID(c, "memberId"); err != nil {
+	if filter.MemberIDs, err = parseQueryIDs(c, "memberId"); err != nil {
 		return audit.Filter{}, err
 	}
 	if actions := c.Query("action"); actions != "" {
@@ -60,11 +62,18 @@ func parseAuditFilter(c fiber.Ctx) (filter audit.Filter, err error) {
 	return filter, nil
 }
 
-// parseQueryID returns the query parameter name, or uuid.Nil if it is absent.
-func parseQueryID(c fiber.Ctx, name string) (uuid.UUID, error) {
-	id, err := uuid.Parse(c.Query(name, uuid.Nil.String()))
-	if err != nil {
-		return uuid.Nil, model.NewFieldError(name, model.FieldInvalid)
+// parseQueryIDs returns the comma-separated ids of the query parameter name.
+func parseQueryIDs(c fiber.Ctx, name string) ([]uuid.UUID, error) {
+	var ids []uuid.UUID
+	for text := range strings.FieldsFuncSeq(c.Query(name), func(character rune) bool { return character == ',' }) {
+		id, err := uuid.Parse(text)
+		if err != nil {
+			return nil, model.NewFieldError(name, model.FieldInvalid)
+		}
+		ids = append(ids, id)
 	}
-	return id, nil
+	if len(ids) > maxFilterIDCount {
+		return nil, model.NewFieldError(name, model.FieldTooLong)
+	}
+	return ids, nil
 }
