@@ -24,6 +24,7 @@ export function useDeliveryCommands(delivery) {
       onSubmit: (failReason) =>
         runTransition('failDelivery', {
           payload: {deliveryId, failReason},
+          note: failReason,
           changes: createChanges({state: 'failed', failReason}),
         }),
     });

@@ -57,11 +57,12 @@ export function suggestDueDate(leadTimeDays, now) {
   return toCalendarDate(date);
 }
 
+/** Counts whole periods of 24 hours, as the server does. */
 export function computeMeasurementAgeDays(evaluation, now) {
-  return countCalendarDays(evaluation.completedAt ?? evaluation.createdAt, now);
+  return moment.utc(now).diff(evaluation.completedAt ?? evaluation.createdAt, 'days');
 }
 
 /** Returns whether the clinician must confirm that the measurements of a reorder or remake still hold. */
 export function needsMeasurementConfirmation(order, evaluation, now) {
-  return Boolean(order.sourceOrderId) && computeMeasurementAgeDays(evaluation, now) > MEASUREMENT_AGE_LIMIT_DAYS;
+  return Boolean(order.sourceOrderId) && computeMeasurementAgeDays(evaluation, now) >= MEASUREMENT_AGE_LIMIT_DAYS;
 }

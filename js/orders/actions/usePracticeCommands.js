@@ -37,7 +37,9 @@ export function usePracticeCommands(order, delivery) {
       confirmLabel: t('withdraw.action'),
     });
     if (isConfirmed) {
-      await runTransition('withdrawOrder', {orderFields: {snapshot: null, submissionId: null}});
+      await runTransition('withdrawOrder', {
+        orderFields: {snapshot: null, submissionId: null, promisedDate: null, additionalScanIds: []},
+      });
     }
   }
 

@@ -1,4 +1,5 @@
 import {useTranslation} from 'react-i18next';
+import {useSession} from '../../account/session/sessionHooks';
 import {Button, OverflowMenu, Screen, ScrollBody, Section} from '../../components';
 import {ScanCard} from '../../scans/ScanCard';
 import {SyncBanner} from '../../sync/SyncBanner';
@@ -7,7 +8,6 @@ import {useOrderActions} from '../actions/useOrderActions';
 import {AttachmentSection} from '../attachments/AttachmentSection';
 import {SubmittedOrderLoader} from '../SubmittedOrderLoader';
 import {useLatestDelivery, useOrderTimeline} from '../orderQueries';
-import {isOrderOpen} from '../orderRules';
 import {formatOrderNumber} from '../orderText';
 import {SourceOrderBanner} from '../SourceOrderBanner';
 import {OrderContactsCard} from './OrderContactsCard';
@@ -38,6 +38,7 @@ function ScanSection({title, scanIds, orderId}) {
 
 function OrderDetail({order}) {
   const {t} = useTranslation('orders');
+  const {isLab} = useSession();
   const syncNow = useSyncNow();
   const {data: timeline = []} = useOrderTimeline(order.id);
   const {data: delivery} = useLatestDelivery(order.id);
@@ -74,7 +75,7 @@ function OrderDetail({order}) {
         <SpecsCard order={order} />
         <ScanSection title={t('detail.moreScans')} scanIds={order.snapshot.scanIds.slice(1)} orderId={order.id} />
         <ScanSection title={t('furtherScan.section')} scanIds={order.additionalScanIds} orderId={order.id} />
-        <AttachmentSection order={order} canAdd={isOrderOpen(order)} />
+        <AttachmentSection order={order} canAdd={!isLab} />
         <Section title={t('timeline.title')}>
           <OrderTimeline orderId={order.id} timeline={timeline} />
         </Section>

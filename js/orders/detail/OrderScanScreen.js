@@ -42,16 +42,12 @@ function FurtherScans({navigation, order}) {
                   key={scan.id}
                   icon="cube-scan"
                   title={formatLimb(t, scan)}
-                  subtitle={
-                    scan.upload.state === 'done'
-                      ? formatTimeOrDate(scan.capturedAt, now)
-                      : t('furtherScan.uploadPending')
-                  }
+                  subtitle={formatTimeOrDate(scan.capturedAt, now)}
                   trailing={
                     <Button
                       label={t('furtherScan.send')}
                       size="small"
-                      isDisabled={scan.upload.state !== 'done'}
+
                       onPress={() => runAction(() => addScan(scan.id))}
                     />
                   }

@@ -1,0 +1,147 @@
+import {fireEvent, screen} from '@testing-library/react-native';
+import {TEST_LAB_ID, createTestId, createTestPreset, createTestScan} from '../../../dev/testing/fixtures';
+import {createTestOrderRecords} from '../../../dev/testing/orderFixtures';
+import {renderScreen} from '../../../dev/testing/renderScreen';
+import {enterText, pressElement} from '../../../dev/testing/userActions';
+import {OrderEditorScreen} from '../editor/OrderEditorScreen';
+
+const THICKNESS_OPTION = {
+  key: 'thickness',
+  label: 'Thickness',
+  type: 'number',
+  isPerSide: false,
+  defaultValue: 4,
+  choices: [],
+  min: 3,
+  max: 6,
+  unit: 'mm',
+};
+
+async function renderEditor(overrides, createExtraRecords = () => []) {
+  const fixture = createTestOrderRecords(overrides);
+  const records = [...fixture.records, ...createExtraRecords(fixture)];
+  return {...fixture, ...(await renderScreen(OrderEditorScreen, {records, params: {orderId: fixture.order.id}}))};
+}
+
+async function listSubmissions({getOutbox}) {
+  return (await getOutbox()).filter(({type}) => type === 'submitOrder');
+}
+
+test('creates a draft for the only linked lab, due after the lead time', async () => {
+  const {records, order, evaluation, catalogItem} = createTestOrderRecords();
+
+  const view = await renderScreen(OrderEditorScreen, {
+    records: records.filter((record) => record !== order),
+    params: {evaluationId: evaluation.id, catalogItemId: catalogItem.id},
+  });
+
+  await screen.findByRole('button', {name: 'Submit'});
+  expect(await view.getOutbox()).toMatchObject([
+    {type: 'saveOrder', payload: {labClinicId: TEST_LAB_ID, side: 'right', dueDate: '2027-01-25'}},
+  ]);
+});
+
+test('saves the chosen option in the draft', async () => {
+  const view = await renderEditor();
+
+  await pressElement(view, 'radio', 'Copolymer');
+  await pressElement(view, 'button', 'Save draft');
+
+  expect(await view.getOutbox()).toMatchObject([{type: 'saveOrder', payload: {options: {material: 'copolymer'}}}]);
+});
+
+test('reads a decimal comma in a number option', async () => {
+  const view = await renderEditor({catalogItem: {options: [THICKNESS_OPTION]}});
+
+  await enterText(view, 'Thickness', '4,5');
+  await pressElement(view, 'button', 'Save draft');
+
+  expect(await view.getOutbox()).toMatchObject([{payload: {options: {thickness: 4.5}}}]);
+});
+
+test('rejects a number option outside its range', async () => {
+  const view = await renderEditor({catalogItem: {options: [THICKNESS_OPTION]}});
+
+  await enterText(view, 'Thickness', '40');
+  await pressElement(view, 'button', 'Submit');
+
+  expect(screen.getByText('Enter 3 to 6.')).toBeOnTheScreen();
+  expect(await view.getOutbox()).toEqual([]);
+});
+
+test('applies a preset', async () => {
+  const view = await renderEditor({}, ({catalogItem}) => [
+    createTestPreset({catalogItemId: catalogItem.id, name: 'Flexible', options: {material: 'copolymer'}}),
+  ]);
+
+  await pressElement(view, 'radio', 'Flexible');
+
+  expect(screen.getByRole('radio', {name: 'Copolymer'})).toBeChecked();
+});
+
+test('queues one submission for two taps on Submit', async () => {
+  const view = await renderEditor();
+  const submitButton = screen.getByRole('button', {name: 'Submit'});
+
+  await view.runOperation(() => {
+    fireEvent.press(submitButton);
+    fireEvent.press(submitButton);
+  });
+
+  expect(await listSubmissions(view)).toHaveLength(1);
+});
+
+test('a missing left value of a bilateral order opens the measurements and blocks the submission', async () => {
+  const view = await renderEditor({evaluation: {side: 'bilateral'}, order: {side: 'bilateral'}});
+
+  await pressElement(view, 'button', 'Submit');
+
+  expect(view.getLastNavigation()).toMatchObject({
+    name: 'Evaluation',
+    params: {step: 'measurements', orderId: view.order.id},
+  });
+  expect(await listSubmissions(view)).toEqual([]);
+});
+
+test('a missing lab is highlighted and blocks the submission', async () => {
+  const view = await renderEditor({order: {labClinicId: null}});
+
+  await pressElement(view, 'button', 'Submit');
+
+  expect(screen.getByText('Choose who makes the device to submit.')).toBeOnTheScreen();
+  expect(await listSubmissions(view)).toEqual([]);
+});
+
+test('disables Submit while a linked scan is pending', async () => {
+  const scanId = createTestId();
+
+  await renderEditor({order: {scanIds: [scanId]}}, ({evaluation}) => [
+    createTestScan({id: scanId, evaluationId: evaluation.id, uploadState: 'pending'}),
+  ]);
+
+  expect(screen.getByRole('button', {name: 'Submit'})).toBeDisabled();
+});
+
+test('a reorder is submitted once its old measurements are confirmed', async () => {
+  const view = await renderEditor({
+    evaluation: {completedAt: '2026-06-01T15:00:00.000Z'},
+    order: {sourceOrderId: createTestId(), sourceKind: 'reorder'},
+  });
+
+  await pressElement(view, 'button', 'Submit');
+  await pressElement(view, 'button', 'They still fit, submit');
+
+  expect(await view.getOutbox()).toMatchObject([{payload: {areMeasurementsConfirmed: true}}, {type: 'submitOrder'}]);
+});
+
+test('refuses an attachment above 25 MB', async () => {
+  const view = await renderEditor();
+  const path = await view.services.files.writeTemporaryFile('gait.pdf', '%PDF');
+  const file = {path, name: 'gait.pdf', mime: 'application/pdf', byteCount: 26 * 1024 * 1024};
+  jest.spyOn(view.services.pickers, 'pickDocument').mockResolvedValue(file);
+
+  await pressElement(view, 'button', 'Add file');
+  await pressElement(view, 'radio', 'Choose a PDF');
+
+  expect(screen.getByText('gait.pdf is larger than 25 MB. Choose a smaller file.')).toBeOnTheScreen();
+});
