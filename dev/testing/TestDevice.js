@@ -3,8 +3,6 @@ import {createRuntime} from '../../js/createRuntime';
 import {RECORD_TABLES} from '../../js/storage/recordTables';
 import {createNodeDataServices} from '../fakes/data/createNodeDataServices';
 
-const sendOverHttp = axios.getAdapter('http');
-
 /** The app without its UI: the real runtime and sync engine on SQLite, talking to a server over HTTP. */
 export class TestDevice {
   /** Replace it to inject faults. `send` performs the request. */
@@ -26,7 +24,8 @@ export class TestDevice {
   async launch() {
     this.runtime = await createRuntime(this.services);
     this.runtime.api.defaults.proxy = false;
-    this.runtime.api.defaults.adapter = (config) => this.interceptRequest(config, () => sendOverHttp(config));
+    this.runtime.api.defaults.adapter = (config) =>
+      this.interceptRequest(config, () => axios.getAdapter('http')(config));
     this.stopSync = this.runtime.start();
   }
 
