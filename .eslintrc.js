@@ -2,9 +2,11 @@
 const LAYERS = [
   ['navigation'],
   ['settings'],
+  ['dataTransfer'],
   ['appLock', 'notifications'],
   ['deliveries'],
   ['orders'],
+  ['fabricators'],
   ['evaluations'],
   ['scans'],
   ['patients'],

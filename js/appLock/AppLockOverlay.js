@@ -3,16 +3,10 @@ import {useTranslation} from 'react-i18next';
 import {BackHandler, Keyboard, ScrollView, View} from 'react-native';
 import {SafeAreaView} from 'react-native-safe-area-context';
 import {useSignOut} from '../account/useSignOut';
-import {Banner, Button, Logo, Stack, Text} from '../components';
+import {Banner, Button, Logo, Stack, Text, useHardwareBackPress} from '../components';
 import {createStyles} from '../theme/theme';
 import {CONTENT_MAX_WIDTH, SCREEN_MARGIN} from '../theme/tokens';
 import {useServices} from '../utilities/ServicesContext';
-
-/** Android's back button leaves the app, instead of navigating the screens under the lock. */
-function exitApp() {
-  BackHandler.exitApp();
-  return true;
-}
 
 /** Asks for device authentication when it appears, and again on each press of Unlock. */
 export function AppLockOverlay({onUnlock}) {
@@ -35,9 +29,10 @@ export function AppLockOverlay({onUnlock}) {
   useEffect(() => {
     Keyboard.dismiss();
     requestFirstUnlock();
-    const subscription = BackHandler.addEventListener('hardwareBackPress', exitApp);
-    return () => subscription.remove();
   }, []);
+
+  // Android's back button leaves the app, instead of navigating the screens under the lock.
+  useHardwareBackPress(() => BackHandler.exitApp(), true);
 
   return (
     <SafeAreaView style={styles.overlay}>
