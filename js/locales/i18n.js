@@ -6,6 +6,7 @@ import capture from './en/capture.json';
 import catalog from './en/catalog.json';
 import clinic from './en/clinic.json';
 import common from './en/common.json';
+import dataTransfer from './en/dataTransfer.json';
 import deliveries from './en/deliveries.json';
 import evaluations from './en/evaluations.json';
 import fabricators from './en/fabricators.json';
@@ -32,6 +33,7 @@ i18n.use(initReactI18next).init({
       catalog,
       clinic,
       common,
+      dataTransfer,
       deliveries,
       evaluations,
       fabricators,

@@ -79,6 +79,12 @@ export function SettingsScreen() {
           <Section title={t('sections.records')}>
             <CardList>
               {!isLab && <RouteRow routeName="RecentlyDeleted" icon="delete-restore" title={t('recentlyDeleted')} />}
+              {!isLab && isAdmin && (
+                <RouteRow routeName="PatientImport" icon="tray-arrow-down" title={t('dataTransfer:import.title')} />
+              )}
+              {!isLab && isAdmin && (
+                <RouteRow routeName="DataExport" icon="tray-arrow-up" title={t('dataTransfer:export.title')} />
+              )}
               {isAdmin && <RouteRow routeName="AuditLog" icon="history" title={t('audit.title')} />}
             </CardList>
           </Section>

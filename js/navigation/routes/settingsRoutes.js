@@ -6,6 +6,8 @@ import {LabsScreen} from '../../clinic/labs/LabsScreen';
 import {LinkLabScreen} from '../../clinic/labs/LinkLabScreen';
 import {InviteMemberScreen} from '../../clinic/members/InviteMemberScreen';
 import {MembersScreen} from '../../clinic/members/MembersScreen';
+import {DataExportScreen} from '../../dataTransfer/export/DataExportScreen';
+import {PatientImportScreen} from '../../dataTransfer/import/PatientImportScreen';
 import {FabricatorFormScreen} from '../../fabricators/FabricatorFormScreen';
 import {FabricatorsScreen} from '../../fabricators/FabricatorsScreen';
 import {AuditLogScreen} from '../../settings/audit/AuditLogScreen';
@@ -29,4 +31,6 @@ export const adminRoutes = {
   Members: MembersScreen,
   InviteMember: InviteMemberScreen,
   AuditLog: AuditLogScreen,
+  PatientImport: PatientImportScreen,
+  DataExport: DataExportScreen,
 };
