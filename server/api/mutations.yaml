@@ -34,6 +34,7 @@ components:
 
     Mutation:
       type: object
+      additionalProperties: false
       required: [id, type, recordId, createdAt, payload]
       properties:
         id: {type: string, format: uuid}

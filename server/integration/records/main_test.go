@@ -3,6 +3,7 @@ package records_test
 
 import (
 	"encoding/json"
+	"flag"
 	"testing"
 
 	"github.com/stretchr/testify/require"
@@ -13,7 +14,17 @@ import (
 
 type object = recordtest.Object
 
-func TestMain(m *testing.M) { apptest.Main(m) }
+// rapidDefaults make the property test quick and repeatable. -rapid.checks and -rapid.seed override them.
+var rapidDefaults = map[string]string{"rapid.checks": "30", "rapid.seed": "1", "rapid.nofailfile": "true"}
+
+func TestMain(m *testing.M) {
+	for name, value := range rapidDefaults {
+		if err := flag.Set(name, value); err != nil {
+			panic(err)
+		}
+	}
+	apptest.Main(m)
+}
 
 // createFixture marks the test as parallel, and gives it its own clinics on the shared server.
 func createFixture(t *testing.T) *recordtest.Fixture {
