@@ -7,7 +7,8 @@ const POLL_INTERVAL_MS = 200;
 
 async function isResponding(url) {
   try {
-    const response = await fetch(url, {method: 'HEAD'});
+    const response = await fetch(url);
+    await response.body?.cancel();
     return response.ok;
   } catch {
     return false;
