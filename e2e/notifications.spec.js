@@ -1,6 +1,8 @@
 import {openTab, restartApp, setOffline} from './support/deviceActions';
 import {expect, test} from './support/fixtures';
 
+const WITH_BANNERS = {query: {banners: 'on'}};
+
 function getBanner(page) {
   return page.locator('.notification-banner');
 }
@@ -12,18 +14,19 @@ test('acceptance 7: advancing an order pushes its number and no patient name to 
 }) => {
   const patient = await practice.createPatient({firstName: 'Rosa', lastName: 'Kowalski'});
   const order = await practice.createOrder({status: 'submitted', lab, patient});
-  const clinicianPage = await openDevice(practice.clinician);
+  const clinicianPage = await openDevice(practice.clinician, WITH_BANNERS);
   const technicianPage = await openDevice(lab.technician);
 
   await technicianPage.getByText(order.number).first().click();
   await technicianPage.getByRole('button', {name: 'Start fabrication'}).click();
+  await technicianPage.getByRole('dialog').getByRole('button', {name: 'Start fabrication'}).click();
 
   await expect(getBanner(clinicianPage)).toHaveText(`Order ${order.number}In fabrication`);
   await expect(getBanner(clinicianPage)).not.toContainText(/Rosa|Kowalski/);
 });
 
 test('pressing a notification opens its order', async ({practice, lab, openDevice}) => {
-  const page = await openDevice(lab.technician);
+  const page = await openDevice(lab.technician, WITH_BANNERS);
   const order = await practice.createOrder({status: 'submitted', lab});
 
   await getBanner(page).click();
@@ -33,7 +36,7 @@ test('pressing a notification opens its order', async ({practice, lab, openDevic
 
 test('a message sent while the phone was offline arrives when it reconnects', async ({practice, lab, openDevice}) => {
   const order = await practice.createOrder({status: 'submitted', lab});
-  const page = await openDevice(practice.clinician);
+  const page = await openDevice(practice.clinician, WITH_BANNERS);
   await page.getByText(order.number).waitFor();
   await setOffline(page, true);
   await restartApp(page);
@@ -46,7 +49,7 @@ test('a message sent while the phone was offline arrives when it reconnects', as
 
 test('the status still updates when the phone refuses notifications', async ({practice, lab, openDevice}) => {
   const order = await practice.createOrder({status: 'in_fabrication', lab});
-  const page = await openDevice(practice.clinician, {query: {notifications: 'denied'}});
+  const page = await openDevice(practice.clinician, {query: {banners: 'on', notifications: 'denied'}});
 
   await lab.technician.pushOrderCommand('advanceOrder', order.id);
 

@@ -61,7 +61,8 @@ export const test = baseTest.extend({
       contexts.push(context);
       const page = await context.newPage();
       collectErrors(page, errors);
-      await page.goto(`/app.html?${new URLSearchParams(query)}`);
+      // A notification banner would cover the header and repeat its order's number.
+      await page.goto(`/app.html?${new URLSearchParams({banners: 'off', ...query})}`);
       if (account) {
         await signIn(page, account);
       }

@@ -34,10 +34,11 @@ async function openSettings() {
 
 /**
  * The preview's device services. The page's URL sets the simulated permissions: `notifications=denied`,
- * `camera=denied`, and `biometrics=none` for a phone without device authentication.
+ * `camera=denied`, and `biometrics=none` for a phone without device authentication. `banners=off` shows no notifications.
  */
 export function createBrowserDeviceServices({files}) {
   const query = new URLSearchParams(location.search);
+  const Notifier = query.get('banners') === 'off' ? FakeNotifier : BrowserNotifier;
 
   async function pickFile(kind) {
     const file = await chooseFile(ACCEPTED_FILE_TYPES[kind]);
@@ -76,7 +77,7 @@ export function createBrowserDeviceServices({files}) {
       },
       openSettings,
     },
-    notifier: new BrowserNotifier({permissionStatus: query.get('notifications') ?? 'granted'}),
+    notifier: new Notifier({permissionStatus: query.get('notifications') ?? 'granted'}),
     pickers: {pickImage, pickDocument: ({kind}) => pickFile(kind)},
     // A browser makes a PDF through its print dialog.
     printer: {printHtml: ({html}) => printInFrame(html), sharePdf: ({html}) => printInFrame(html)},
