@@ -4,6 +4,7 @@ import {
   confirmAction,
   expectServerRecord,
   getPrintedDocument,
+  getOrderRow,
   getVisibleText,
   openOrder,
   pressDialogButton,
@@ -40,7 +41,7 @@ test('acceptance 6: a valid order is submitted, numbered and seen by the lab', a
   expect(order.number).toMatch(/^[A-Z]{2,4}-\d{4}-00001$/);
   await expect(page.getByRole('heading', {name: order.number})).toBeVisible();
   await expect(getVisibleText(page, 'Order submitted')).toBeVisible();
-  await expect(labPage.getByRole('button', {name: order.number})).toContainText('Solid AFO · Bilateral');
+  await expect(getOrderRow(labPage, order)).toContainText('Solid AFO · Bilateral');
 });
 
 test('acceptance 8: a technician has no Cancel action', async ({practice, lab, openDevice}) => {

@@ -9,10 +9,15 @@ export function getVisibleText(page, text) {
     .last();
 }
 
+/** Looks inside the app, since a notification banner also names the order. */
+export function getOrderRow(page, order) {
+  return page.locator('#root').getByRole('button', {name: order.number});
+}
+
 /** Opens an order from the Orders tab, whatever its status. */
 export async function openOrder(page, order) {
   await page.getByLabel(/^Search by (order number|number or patient)$/).fill(order.number);
-  await page.getByRole('button', {name: order.number}).click();
+  await getOrderRow(page, order).click();
   await expect(page.getByRole('heading', {name: order.number})).toBeVisible();
 }
 

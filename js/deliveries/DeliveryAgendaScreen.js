@@ -1,24 +1,14 @@
 import moment from 'moment';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {
-  Button,
-  EmptyState,
-  ErrorState,
-  GroupedList,
-  IconButton,
-  Inset,
-  ListSkeleton,
-  Row,
-  TabScreen,
-} from '../components';
+import {Button, EmptyState, ErrorState, GroupedList, Inset, ListSkeleton, TabScreen} from '../components';
 import {usePagedQuery} from '../storage/queryHooks';
 import {useSyncNow, useSyncStatus} from '../sync/syncHooks';
-import {addCalendarDays, formatWeekdayDate, toCalendarDate} from '../utilities/dates';
+import {formatWeekdayDate, toCalendarDate} from '../utilities/dates';
 import {useServices} from '../utilities/ServicesContext';
 import {formatAgendaDate, groupDeliveriesByDay} from './agenda/agendaSections';
 import {DeliveryListItem} from './agenda/DeliveryListItem';
-import {DAYS_PER_WEEK, WeekStrip} from './agenda/WeekStrip';
+import {WeekStrip} from './agenda/WeekStrip';
 import {createAgendaQuery, useOverdueDeliveries} from './deliveryQueries';
 
 const OVERDUE_SECTION_KEY = 'overdue';
@@ -72,28 +62,13 @@ export function DeliveryAgendaScreen() {
   const today = toCalendarDate(useServices().clock.now());
   const [selectedDate, setSelectedDate] = useState(null);
   const startDate = selectedDate ?? today;
-  const moveWeeks = (weekCount) => setSelectedDate(addCalendarDays(startDate, weekCount * DAYS_PER_WEEK));
 
   return (
     <TabScreen
       title={t('agenda.title')}
       eyebrow={moment(startDate).format('MMMM YYYY')}
       action={
-        <Row gap={0}>
-          <IconButton
-            icon="chevron-left"
-            label={t('agenda.previousWeek')}
-            color="primary"
-            onPress={() => moveWeeks(-1)}
-          />
-          <Button
-            label={t('common:dates.today')}
-            variant="outline"
-            size="small"
-            onPress={() => setSelectedDate(null)}
-          />
-          <IconButton icon="chevron-right" label={t('agenda.nextWeek')} color="primary" onPress={() => moveWeeks(1)} />
-        </Row>
+        <Button label={t('common:dates.today')} variant="outline" size="small" onPress={() => setSelectedDate(null)} />
       }>
       <Inset>
         <WeekStrip selectedDate={startDate} today={today} onSelect={setSelectedDate} />

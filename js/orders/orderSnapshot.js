@@ -1,4 +1,5 @@
 import groupBy from 'lodash/groupBy';
+import partition from 'lodash/partition';
 import {describeOptions} from '../catalog/deviceOptions';
 import {describeMeasurements} from '../evaluations/measurements/measurementRules';
 import {getPatientInitials} from '../patients/patientText';
@@ -33,6 +34,12 @@ export function createOrderSnapshot({order, catalogItem, evaluation, patient, cl
       materialAllergies: patient.materialAllergies,
     },
   };
+}
+
+/** Splits a snapshot's options into the rows that apply to both sides and the rows with a left and a right value. */
+export function partitionOptionRows(options) {
+  const [sharedOptions, sidedOptions] = partition(options, ({side}) => side === null);
+  return {sharedRows: groupSpecsByKey(sharedOptions), sidedRows: groupSpecsByKey(sidedOptions)};
 }
 
 /**

@@ -1,7 +1,7 @@
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {Card, FormField, FormTextField, Pills, SectionHeader, SwitchRow} from '../components';
-import {computeAgeMonths, formatDate} from '../utilities/dates';
+import {computeAgeMonths, formatDate, toCalendarDate} from '../utilities/dates';
 import {useServices} from '../utilities/ServicesContext';
 import {findBirthDateError, parseBirthDate} from './birthDate';
 import {PATIENT_LIMITS, SEXES} from './patientSchema';
@@ -19,7 +19,7 @@ function BirthDateField({control}) {
   const {t} = useTranslation('patients');
   const now = useServices().clock.now();
   const dob = parseBirthDate(useWatch({control, name: 'dob'}));
-  const isValid = findBirthDateError(dob, now) === null;
+  const isValid = findBirthDateError(dob, toCalendarDate(now)) === null;
   return (
     <FormTextField
       control={control}

@@ -56,7 +56,7 @@ export function PatientProfile({patient}) {
           fields={[
             {label: t('fields.dob'), value: formatDate(patient.dob)},
             {label: t('fields.payer'), value: patient.payer},
-            {label: t('fields.phone'), value: patient.phone},
+            {label: t('fields.phone'), value: patient.phone, isWide: true},
             {label: t('fields.email'), value: patient.email, isWide: true},
             {label: t('fields.address'), value: patient.address, isWide: true},
             {label: t('fields.notes'), value: patient.notes, isWide: true},

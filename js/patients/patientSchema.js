@@ -1,6 +1,7 @@
 import pick from 'lodash/pick';
 import {z} from 'zod';
 import fieldLimits from '../api/generated/fieldLimits.json';
+import {toCalendarDate} from '../utilities/dates';
 import {findBirthDateError, formatTypedBirthDate, parseBirthDate} from './birthDate';
 
 export const PATIENT_LIMITS = fieldLimits.PatientInput;
@@ -22,6 +23,7 @@ export const EMPTY_PATIENT_VALUES = {
 };
 
 const MINIMUM_PHONE_DIGIT_COUNT = 7;
+const emailSchema = z.email();
 
 function createTextSchema(fieldName) {
   return z.string().trim().max(PATIENT_LIMITS[fieldName].maxLength, 'common:validation.too_long');
@@ -32,11 +34,12 @@ function isPhoneNumber(text) {
 }
 
 function isEmailAddress(text) {
-  return z.email().safeParse(text).success;
+  return emailSchema.safeParse(text).success;
 }
 
 /** Returns the schema that converts typed values into a savePatient payload. Its messages are translation keys. */
 export function createPatientSchema(now) {
+  const today = toCalendarDate(now);
   return z
     .object({
       firstName: createTextSchema('firstName').min(1, 'patients:errors.firstNameRequired'),
@@ -47,7 +50,7 @@ export function createPatientSchema(now) {
         .min(1, 'patients:errors.dobRequired')
         .transform(parseBirthDate)
         .superRefine((dob, context) => {
-          const error = findBirthDateError(dob, now);
+          const error = findBirthDateError(dob, today);
           if (error) {
             context.addIssue({code: 'custom', message: `patients:errors.${error}`});
           }

@@ -1,12 +1,12 @@
 import moment from 'moment';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Text, Touchable} from '../../components';
+import {IconButton, Row, Text, Touchable} from '../../components';
 import {createStyles} from '../../theme/theme';
-import {addCalendarDays, toCalendarDate} from '../../utilities/dates';
+import {addCalendarDays, formatShortDate, toCalendarDate} from '../../utilities/dates';
 import {useBookedDates} from '../deliveryQueries';
 
-export const DAYS_PER_WEEK = 7;
+const DAYS_PER_WEEK = 7;
 
 function DayButton({date, isSelected, isToday, isBooked, onPress}) {
   const {t} = useTranslation('deliveries');
@@ -43,22 +43,42 @@ export function WeekStrip({selectedDate, today, onSelect}) {
   const {data: bookedDates = []} = useBookedDates(monday, addCalendarDays(monday, DAYS_PER_WEEK));
   const dates = Array.from({length: DAYS_PER_WEEK}, (_, index) => addCalendarDays(monday, index));
   return (
-    <View role="radiogroup" aria-label={t('agenda.week')} style={styles.week}>
-      {dates.map((date) => (
-        <DayButton
-          key={date}
-          date={date}
-          isSelected={date === selectedDate}
-          isToday={date === today}
-          isBooked={bookedDates.includes(date)}
-          onPress={() => onSelect(date)}
+    <View>
+      <Row gap={0} style={styles.navigation}>
+        <IconButton
+          icon="chevron-left"
+          label={t('agenda.previousWeek')}
+          color="primary"
+          onPress={() => onSelect(addCalendarDays(selectedDate, -DAYS_PER_WEEK))}
         />
-      ))}
+        <Text
+          variant="label"
+          color="secondaryText">{`${formatShortDate(monday, monday)} – ${formatShortDate(dates[DAYS_PER_WEEK - 1], monday)}`}</Text>
+        <IconButton
+          icon="chevron-right"
+          label={t('agenda.nextWeek')}
+          color="primary"
+          onPress={() => onSelect(addCalendarDays(selectedDate, DAYS_PER_WEEK))}
+        />
+      </Row>
+      <View role="radiogroup" aria-label={t('agenda.week')} style={styles.week}>
+        {dates.map((date) => (
+          <DayButton
+            key={date}
+            date={date}
+            isSelected={date === selectedDate}
+            isToday={date === today}
+            isBooked={bookedDates.includes(date)}
+            onPress={() => onSelect(date)}
+          />
+        ))}
+      </View>
     </View>
   );
 }
 
 const useStyles = createStyles(({colors, radii}) => ({
+  navigation: {justifyContent: 'space-between', marginTop: -8},
   week: {flexDirection: 'row'},
   day: {flex: 1, alignItems: 'center', gap: 2, paddingTop: 9, paddingBottom: 7, borderRadius: radii.button},
   selectedDay: {backgroundColor: colors.primary},

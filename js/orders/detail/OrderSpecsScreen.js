@@ -4,7 +4,7 @@ import {Button, Card, DetailFields, Screen, ScrollBody, Section, Text} from '../
 import {MarkerBadge} from '../../evaluations/diagrams/MarkerBadge';
 import {DiagramCard} from '../../evaluations/measurements/DiagramCard';
 import {SubmittedOrderLoader} from '../SubmittedOrderLoader';
-import {groupSpecsByKey} from '../orderSnapshot';
+import {groupSpecsByKey, partitionOptionRows} from '../orderSnapshot';
 import {formatDeviceTitle, formatOrderNumber} from '../orderText';
 import {useOrderSheet} from '../print/useOrderSheet';
 import {describeClinicalContext} from '../specsText';
@@ -22,7 +22,7 @@ function MeasurementValue({measurement}) {
   );
 }
 
-function OptionValue({option}) {
+function renderOptionValue(option) {
   return (
     <Text weight="semiBold" align="right">
       {option.text}
@@ -36,7 +36,7 @@ function OrderSpecs({order}) {
   const {snapshot} = order;
   const isBilateral = snapshot.side === 'bilateral';
   const measurementRows = groupSpecsByKey(snapshot.measurements);
-  const optionRows = groupSpecsByKey(snapshot.options);
+  const {sharedRows, sidedRows} = partitionOptionRows(snapshot.options);
 
   return (
     <Screen
@@ -68,13 +68,10 @@ function OrderSpecs({order}) {
             />
           </Section>
         )}
-        {optionRows.length > 0 && (
+        {snapshot.options.length > 0 && (
           <Section title={t('editor.options')} footnote={t('specs.lockedFootnote')}>
-            <SpecTable
-              rows={optionRows}
-              hasSideColumns={optionRows.some((row) => row.left || row.right)}
-              renderValue={(option) => <OptionValue option={option} />}
-            />
+            {sidedRows.length > 0 && <SpecTable rows={sidedRows} hasSideColumns renderValue={renderOptionValue} />}
+            {sharedRows.length > 0 && <SpecTable rows={sharedRows} renderValue={renderOptionValue} />}
           </Section>
         )}
       </ScrollBody>

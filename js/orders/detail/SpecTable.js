@@ -3,8 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {CardList, Text} from '../../components';
 
 /**
- * A table of the rows of groupSpecsByKey. It has Left and Right columns when hasSideColumns is set; a row with one
- * value for both sides spans them.
+ * A table of the rows of groupSpecsByKey. It has Left and Right columns when hasSideColumns is set.
  */
 export function SpecTable({rows, hasSideColumns, renderValue, renderMarker}) {
   const {t} = useTranslation('common');
@@ -34,7 +33,7 @@ export function SpecTable({rows, hasSideColumns, renderValue, renderMarker}) {
           <Text color="secondaryText" style={styles.label}>
             {row.label}
           </Text>
-          {hasSideColumns && (row.left || row.right) ? (
+          {hasSideColumns ? (
             [renderCell(row.left, 'left'), renderCell(row.right, 'right')]
           ) : (
             <View style={styles.cell}>{renderValue(row.entries[0])}</View>

@@ -21,7 +21,10 @@ export function SpecsCard({order}) {
   const {options, measurements, scanIds, side, labInstructions, patient} = order.snapshot;
   const hasScan = scanIds.length > 0;
   const fields = [
-    ...options.slice(0, hasScan ? 2 : 4).map((option) => ({label: formatSidedLabel(option, t), value: option.text})),
+    ...options
+      .filter((option) => option.side === null)
+      .slice(0, hasScan ? 2 : 4)
+      .map(({label, text}) => ({label, value: text})),
     ...measurements
       .slice(0, hasScan ? 1 : 2)
       .map((measurement) => describeMeasurement(measurement, side === 'bilateral', t)),

@@ -69,7 +69,7 @@ export function StageTracker({order, timeline}) {
 }
 
 const useStyles = createStyles(({colors}) => ({
-  tracker: {flexDirection: 'row', marginHorizontal: -10, marginTop: 12},
+  tracker: {flexDirection: 'row', marginHorizontal: -13, marginTop: 12},
   stage: {flex: 1, alignItems: 'center'},
   track: {flexDirection: 'row', alignItems: 'center', alignSelf: 'stretch', marginBottom: 6},
   line: {flex: 1, height: 2, backgroundColor: colors.border},
@@ -86,5 +86,5 @@ const useStyles = createStyles(({colors}) => ({
   },
   reachedMarker: {borderColor: colors.primary, backgroundColor: colors.primary},
   dot: {width: 8, height: 8, borderRadius: 4, backgroundColor: colors.onPrimary},
-  label: {fontSize: 10.5, lineHeight: 15, letterSpacing: -0.2},
+  label: {fontSize: 10, lineHeight: 15, letterSpacing: -0.2},
 }));

@@ -3,17 +3,19 @@ import {getMarkerLetter} from '../../evaluations/diagrams/diagramScene';
 import {createDiagramSvg} from '../../evaluations/diagrams/diagramSvg';
 import {formatDate} from '../../utilities/dates';
 import {createPrintDocument, html, renderFields, trustMarkup} from '../../utilities/printDocument';
-import {groupSpecsByKey} from '../orderSnapshot';
+import {groupSpecsByKey, partitionOptionRows} from '../orderSnapshot';
 import {formatDeviceTitle, formatHoldReason, formatOrderNumber} from '../orderText';
 import {describeClinicalContext} from '../specsText';
+
+function renderHeading(title) {
+  return html`<h2>${title}</h2>`;
+}
 
 /** Renders rows of groupSpecsByKey, with Left and Right columns when hasSideColumns is set. */
 function renderSpecTable({rows, hasSideColumns, renderLabel, renderValue}, t) {
   const renderCell = (entry) => html`<td>${entry ? renderValue(entry) : '–'}</td>`;
   const renderCells = (row) =>
-    hasSideColumns && (row.left || row.right)
-      ? [renderCell(row.left), renderCell(row.right)]
-      : html`<td colspan="2">${renderValue(row.entries[0])}</td>`;
+    hasSideColumns ? [renderCell(row.left), renderCell(row.right)] : renderCell(row.entries[0]);
   const header = html`<tr>
     <th></th>
     <th>${t('common:side.left')}</th>
@@ -46,14 +48,21 @@ function renderMeasurements({measurements, bodyRegion, side}, t) {
 }
 
 function renderOptions({options}, t) {
-  const table = {
-    rows: groupSpecsByKey(options),
-    hasSideColumns: options.some((option) => option.side !== null),
+  const {sharedRows, sidedRows} = partitionOptionRows(options);
+  const renderers = {
     renderLabel: (row) => row.label,
     renderValue: (option) => html`<b class="text">${option.text}</b>`,
   };
-  return html`<h2>${t('orders:editor.options')}</h2>
-    ${renderSpecTable(table, t)}`;
+  return [
+    sidedRows.length > 0 && [
+      renderHeading(t('orders:sheet.optionsBySide')),
+      renderSpecTable({...renderers, rows: sidedRows, hasSideColumns: true}, t),
+    ],
+    sharedRows.length > 0 && [
+      renderHeading(t('orders:editor.options')),
+      renderSpecTable({...renderers, rows: sharedRows}, t),
+    ],
+  ];
 }
 
 function renderParagraph(title, text) {
@@ -122,7 +131,7 @@ export function createOrderSheetHtml({order, timeline, practice}, t) {
     ${renderFields(describeClinicalContext(snapshot, t))}
     <div class="columns">
       <div>${snapshot.measurements.length > 0 && renderMeasurements(snapshot, t)}</div>
-      <div>${snapshot.options.length > 0 && renderOptions(snapshot, t)}</div>
+      <div>${renderOptions(snapshot, t)}</div>
     </div>
     ${renderParagraph(t('orders:labInstructions'), snapshot.labInstructions)}
     ${renderParagraph(t('orders:sheet.remakeReason'), order.remakeReason)}

@@ -1,7 +1,5 @@
 import {findBirthDateError, parseBirthDate, parseTypedDate} from '../birthDate';
 
-const NOW = new Date('2027-01-11T15:00:00Z');
-
 test.each([
   '03/04/1964',
   '3/4/1964',
@@ -32,5 +30,5 @@ test.each([
   ['1899-12-31', 'dobTooEarly'],
   ['2017-11-01', null],
 ])('findBirthDateError returns for %p the error %p', (dob, expected) => {
-  expect(findBirthDateError(dob, NOW)).toBe(expected);
+  expect(findBirthDateError(dob, '2027-01-11')).toBe(expected);
 });
