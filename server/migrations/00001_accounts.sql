@@ -118,6 +118,7 @@ CREATE TABLE jobs (
     relayed_at timestamptz
 );
 CREATE INDEX jobs_run_at_index ON jobs (run_at);
+CREATE INDEX jobs_subject_id_index ON jobs (subject_id);
 
 -- At most one row: the JSON body of GET /diagnosis-codes.
 CREATE TABLE diagnosis_code_sets (

@@ -24,6 +24,7 @@ import (
 	"trimline/server/internal/mail"
 	"trimline/server/internal/metrics"
 	"trimline/server/internal/notification"
+	"trimline/server/internal/patientmail"
 	"trimline/server/internal/terminology"
 	"trimline/server/internal/throttle"
 )
@@ -130,6 +131,7 @@ func (a *App) wire(ctx context.Context, adapters Adapters) error {
 		OnPracticeCreated: records.OnPracticeCreated,
 		OnPracticeUpdated: records.OnPracticeUpdated,
 	}
+	patientMail := &patientmail.Service{DB: base.DB, Now: base.Now, Mailer: adapters.Mailer, RecordMessage: records.RecordDeliveryMessage}
 	a.Metrics = metrics.New(pool)
 	a.Jobs = &jobs.Runner{
 		DB:      base.DB,
@@ -144,6 +146,7 @@ func (a *App) wire(ctx context.Context, adapters Adapters) error {
 			Clinics:             clinics,
 			Notifications:       base.Notifications,
 			Limiter:             limiter,
+			PatientMail:         patientMail,
 			PurgePatients:       records.PurgePatients,
 			RemoveOrphanedFiles: records.RemoveOrphanedFiles,
 		}),

@@ -9,6 +9,7 @@ import (
 	"trimline/server/internal/mail"
 	"trimline/server/internal/model"
 	"trimline/server/internal/notification"
+	"trimline/server/internal/patientmail"
 	"trimline/server/internal/throttle"
 )
 
@@ -18,6 +19,7 @@ type Subjects struct {
 	Auth                *auth.Service
 	Clinics             *clinic.Service
 	Notifications       *notification.Service
+	PatientMail         *patientmail.Service
 	Limiter             *throttle.Limiter
 	PurgePatients       func(ctx context.Context) error
 	RemoveOrphanedFiles func(ctx context.Context) error
@@ -26,10 +28,15 @@ type Subjects struct {
 // NewHandlers returns the handler of each job kind.
 func NewHandlers(s Subjects) map[model.JobKind]Handler {
 	return map[model.JobKind]Handler{
-		model.JobPasswordReset:   s.sendPasswordReset,
-		model.JobPasswordChanged: s.sendPasswordChanged,
-		model.JobInvitation:      s.sendInvitation,
-		model.JobNotification:    s.sendNotification,
+		model.JobPasswordReset:       s.sendPasswordReset,
+		model.JobPasswordChanged:     s.sendPasswordChanged,
+		model.JobInvitation:          s.sendInvitation,
+		model.JobNotification:        s.sendNotification,
+		model.JobDeliveryScheduled:   s.PatientMail.SendChange,
+		model.JobDeliveryRescheduled: s.PatientMail.SendChange,
+		model.JobDeliveryCancelled:   s.PatientMail.SendCancellation,
+		model.JobDeliveryReminder:    s.PatientMail.SendReminder,
+		model.JobReminderSearch:      s.PatientMail.EnqueueReminders,
 		model.JobAppleRevocation: func(ctx context.Context, job model.Job) error {
 			return s.Auth.RevokeAppleToken(ctx, job.SubjectID)
 		},

@@ -17,6 +17,7 @@ import (
 // schedules holds a cron expression in UTC per maintenance job. Each job processes everything that is due,
 // so a missed or repeated run changes only the timing.
 var schedules = map[model.JobKind]string{
+	model.JobReminderSearch:      "0 * * * *",
 	model.JobPatientPurge:        "10 * * * *",
 	model.JobOrphanedFileRemoval: "25 * * * *",
 	model.JobExpiredRowRemoval:   "40 * * * *",

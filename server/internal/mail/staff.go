@@ -13,7 +13,7 @@ var statusPhrases = map[string]string{
 	"delivery_scheduled": "is scheduled for delivery",
 	"delivered":          "was delivered",
 	"on_hold":            "is on hold",
-	"cancelled":          "was canceled",
+	"cancelled":          "was cancelled",
 }
 
 // ComposeStageChange returns the mail for a missed notification. Like a push message, it names no patient.

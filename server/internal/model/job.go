@@ -20,6 +20,7 @@ const (
 	JobDeliveryCancelled   JobKind = "mail:delivery_cancelled"   // delivery
 	JobDeliveryReminder    JobKind = "mail:delivery_reminder"    // delivery
 	JobAppleRevocation     JobKind = "apple:revocation"          // Apple token
+	JobReminderSearch      JobKind = "schedule:reminders"        // none
 	JobPatientPurge        JobKind = "cleanup:patients"          // none
 	JobOrphanedFileRemoval JobKind = "cleanup:files"             // none
 	JobExpiredRowRemoval   JobKind = "cleanup:expired_rows"      // none
