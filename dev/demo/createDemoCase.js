@@ -8,26 +8,16 @@ function resolveTime({day, time = '09:00'}) {
   return moment().add(day, 'days').set({hour, minute}).startOf('minute');
 }
 
-/** Returns the times of the order's steps. A delivery is always booked before its visit, also a past one. */
-function resolveStepTimes(stepDays) {
-  return stepDays.map((day, stepIndex) => moment.min(moment(), resolveTime({day, time: `${8 + stepIndex}:15`})));
-}
-
 function resolveDelivery({day, time, ...fields}) {
   return {...fields, scheduledAt: resolveTime({day, time}).toISOString()};
 }
 
-async function createDemoOrder(
-  {practice, lab},
-  evaluation,
-  {dueDay, stepDays = [], delivery, comments = [], ...fields},
-) {
+async function createDemoOrder({practice, lab}, evaluation, {dueDay, delivery, comments = [], ...fields}) {
   const order = await practice.createOrder({
     ...fields,
     lab,
     evaluation,
     dueDate: resolveTime({day: dueDay}).format('YYYY-MM-DD'),
-    stepTimes: resolveStepTimes(stepDays),
     delivery: delivery && resolveDelivery(delivery),
   });
   const authors = {clinician: practice.clinician, technician: lab.technician};

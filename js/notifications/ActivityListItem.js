@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {ListRow, ORDER_STATUS_APPEARANCE, Text} from '../components';
+import {IconTile, ORDER_STATUS_APPEARANCE, Row, Text, Touchable} from '../components';
 import {createStyles} from '../theme/theme';
 import {formatTimeOrDate} from '../utilities/dates';
 import {useServices} from '../utilities/ServicesContext';
@@ -10,14 +10,15 @@ function describeActivity(activity, t) {
     return {
       icon: 'comment-text-outline',
       tone: 'primary',
-      title: t('commented', {name: activity.authorName}),
-      detail: activity.body,
+      title: t('comment'),
+      detail: t('attributedText', {name: activity.authorName, text: activity.body}),
     };
   }
+  const {toStatus, actorName: name, note: text} = activity;
   return {
-    ...ORDER_STATUS_APPEARANCE[activity.toStatus],
-    title: t(`stages.${activity.toStatus}`),
-    detail: [activity.actorName, activity.note].filter(Boolean).join(': '),
+    ...ORDER_STATUS_APPEARANCE[toStatus],
+    title: t(`stages.${toStatus}`),
+    detail: text ? t('attributedText', {name, text}) : t('actor', {name}),
   };
 }
 
@@ -30,31 +31,52 @@ export function ActivityListItem({activity, isUnread, onPress}) {
   const time = formatTimeOrDate(activity.at, clock.now());
 
   return (
-    <ListRow
-      icon={icon}
-      tone={tone}
-      title={title}
-      subtitle={subtitle}
+    <Touchable
       aria-label={[isUnread && t('unreadLabel'), title, subtitle, detail, time].filter(Boolean).join(', ')}
       onPress={onPress}
       style={styles.row}
-      trailing={
-        <View style={styles.trailing}>
-          <Text variant="caption" color="secondaryText">
+      pressedStyle={styles.pressed}>
+      <View>
+        <IconTile icon={icon} tone={tone} />
+        {isUnread && <View style={styles.unreadMark} />}
+      </View>
+      <View style={styles.texts}>
+        <Row>
+          <Text variant="rowTitle" numberOfLines={1} style={styles.title}>
+            {title}
+          </Text>
+          <Text
+            variant="caption"
+            color={isUnread ? 'primary' : 'secondaryText'}
+            weight={isUnread ? 'semiBold' : 'regular'}>
             {time}
           </Text>
-          {isUnread && <View style={styles.unreadMark} />}
-        </View>
-      }>
-      <Text variant="caption" numberOfLines={2}>
-        {detail}
-      </Text>
-    </ListRow>
+        </Row>
+        <Text variant="caption" color="secondaryText" numberOfLines={1}>
+          {subtitle}
+        </Text>
+        <Text variant="caption" numberOfLines={3}>
+          {detail}
+        </Text>
+      </View>
+    </Touchable>
   );
 }
 
 const useStyles = createStyles(({colors}) => ({
-  row: {alignItems: 'flex-start'},
-  trailing: {alignItems: 'flex-end', gap: 8, paddingTop: 2},
-  unreadMark: {width: 10, height: 10, borderRadius: 5, backgroundColor: colors.primary},
+  row: {flexDirection: 'row', alignItems: 'flex-start', gap: 12, paddingHorizontal: 14, paddingVertical: 12},
+  pressed: {backgroundColor: colors.fill},
+  texts: {flex: 1, gap: 2},
+  title: {flex: 1},
+  unreadMark: {
+    position: 'absolute',
+    top: -4,
+    right: -4,
+    width: 14,
+    height: 14,
+    borderRadius: 7,
+    borderWidth: 2,
+    borderColor: colors.surface,
+    backgroundColor: colors.primary,
+  },
 }));

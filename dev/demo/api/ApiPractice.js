@@ -1,4 +1,3 @@
-const moment = require('moment');
 const {ApiClinic} = require('./ApiClinic');
 const {STEPS_BY_STATUS} = require('./orderSteps');
 const {DEFAULT_PATIENT, buildEvaluationInput, buildOrderInput} = require('./recordDefaults');
@@ -58,7 +57,7 @@ class ApiPractice extends ApiClinic {
 
   /**
    * Creates an order and moves it to `status`; any status but draft needs `lab`. `reason` is for a hold or a
-   * cancellation, `delivery` overrides delivery fields, and `stepTimes` dates the steps. Other keys are order fields.
+   * cancellation, and `delivery` overrides delivery fields. Other keys are order fields.
    */
   async createOrder({
     status = 'draft',
@@ -71,7 +70,6 @@ class ApiPractice extends ApiClinic {
     reason,
     delivery,
     fittingNote,
-    stepTimes = [],
     ...overrides
   } = {}) {
     const orderedEvaluation = evaluation ?? (await this.createEvaluation({patient, deviceName, side}));
@@ -80,8 +78,8 @@ class ApiPractice extends ApiClinic {
     const order = await this.clinician.createRecord('order', {...input, ...overrides});
 
     const stepInput = {clinician: this.clinician, technician: lab?.technician, order, reason, delivery, fittingNote};
-    for (const [stepIndex, runStep] of STEPS_BY_STATUS[status].entries()) {
-      await runStep(stepInput, {createdAt: moment(stepTimes[stepIndex]).toISOString()});
+    for (const runStep of STEPS_BY_STATUS[status]) {
+      await runStep(stepInput);
     }
     return this.clinician.fetchRecord('order', order.id);
   }

@@ -22,7 +22,7 @@ test('opting in shows the refused state when the permission request is denied', 
 
   fireEvent.press(getSwitch());
 
-  expect(await screen.findByText(/Your phone is blocking/)).toBeOnTheScreen();
+  expect(await screen.findByText(/Blocked on this phone/)).toBeOnTheScreen();
   expect(getSwitch()).toBeChecked();
 });
 
