@@ -11,7 +11,7 @@ function goBack(page) {
 
 test('account: sign-in', async ({practice, openDevice, captureScreen}) => {
   const page = await openDevice();
-  await page.getByLabel('Email').waitFor();
+  await page.getByLabel('Email', {exact: true}).waitFor();
   await captureScreen(page, 'sign-in', {isMainScreen: true});
   await signIn(page, {email: practice.clinician.email, password: 'incorrect-password'});
   await page.getByRole('alert').waitFor();
@@ -23,7 +23,7 @@ test('account: sign-in', async ({practice, openDevice, captureScreen}) => {
   await clickButton(page, 'Forgot password?');
   await captureScreen(page, 'forgot-password');
   await clickButton(page, 'Email me a code');
-  await page.getByLabel('Code').waitFor();
+  await page.getByLabel('Code', {exact: true}).waitFor();
   await captureScreen(page, 'reset-password');
 });
 

@@ -2,7 +2,6 @@ import {useTranslation} from 'react-i18next';
 import {Button, Screen, ScrollBody, Text, useSnackbar} from '../components';
 import {passwordChangeSchema} from './accountSchemas';
 import {CurrentPasswordField, NewPasswordField} from './CredentialFields';
-import {SubmitErrorBanner} from './SubmitErrorBanner';
 import {useApiForm} from './useApiForm';
 import {useApiRequest} from './useApiRequest';
 
@@ -22,12 +21,24 @@ export function ChangePasswordScreen({navigation}) {
   });
 
   return (
-    <Screen title={t('changePassword.title')} footer={<Button label={t('changePassword.submit')} isLoading={isSubmitting} onPress={submit} />}>
+    <Screen
+      title={t('changePassword.title')}
+      error={submitError}
+      footer={<Button label={t('changePassword.submit')} isLoading={isSubmitting} onPress={submit} />}>
       <ScrollBody gap={16}>
         <Text color="secondaryText">{t('changePassword.message')}</Text>
-        <CurrentPasswordField control={control} name="currentPassword" label={t('fields.currentPassword')} next="newPassword" />
-        <NewPasswordField control={control} name="newPassword" label={t('fields.newPassword')} onSubmitEditing={submit} />
-        <SubmitErrorBanner error={submitError} />
+        <CurrentPasswordField
+          control={control}
+          name="currentPassword"
+          label={t('fields.currentPassword')}
+          next="newPassword"
+        />
+        <NewPasswordField
+          control={control}
+          name="newPassword"
+          label={t('fields.newPassword')}
+          onSubmitEditing={submit}
+        />
       </ScrollBody>
     </Screen>
   );

@@ -3,7 +3,6 @@ import {Button, FormTextField, Screen, ScrollBody} from '../components';
 import {accountLimits, registrationSchema} from './accountSchemas';
 import {EmailField, NewPasswordField} from './CredentialFields';
 import {PageIntro} from './PageIntro';
-import {SubmitErrorBanner} from './SubmitErrorBanner';
 import {useApiForm} from './useApiForm';
 import {useAuthentication} from './useAuthentication';
 
@@ -18,7 +17,9 @@ export function CreateAccountScreen() {
   });
 
   return (
-    <Screen footer={<Button label={t('createAccount.submit')} isLoading={isSubmitting} onPress={submit} />}>
+    <Screen
+      error={submitError}
+      footer={<Button label={t('createAccount.submit')} isLoading={isSubmitting} onPress={submit} />}>
       <ScrollBody gap={16}>
         <PageIntro title={t('createAccount.title')} message={t('createAccount.message')} />
         <FormTextField
@@ -33,7 +34,6 @@ export function CreateAccountScreen() {
         />
         <EmailField control={control} next="password" />
         <NewPasswordField control={control} onSubmitEditing={submit} />
-        <SubmitErrorBanner error={submitError} />
       </ScrollBody>
     </Screen>
   );

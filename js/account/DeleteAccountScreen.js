@@ -1,10 +1,19 @@
 import {useTranslation} from 'react-i18next';
-import {Banner, Button, CardList, getErrorMessage, ListRow, Screen, ScrollBody, useDialogs, useSnackbar} from '../components';
+import {
+  Banner,
+  Button,
+  CardList,
+  ErrorBanner,
+  ListRow,
+  Screen,
+  ScrollBody,
+  useDialogs,
+  useSnackbar,
+} from '../components';
 import {useSyncStatus} from '../sync/syncHooks';
 import {createDeletionSchema} from './accountSchemas';
 import {CurrentPasswordField} from './CredentialFields';
 import {useSession, useSessionActions} from './session/sessionHooks';
-import {SubmitErrorBanner} from './SubmitErrorBanner';
 import {useApiForm} from './useApiForm';
 import {useApiRequest} from './useApiRequest';
 
@@ -63,17 +72,30 @@ export function DeleteAccountScreen({navigation}) {
   });
 
   return (
-    <Screen title={t('deleteAccount.title')} footer={<Button label={t('deleteAccount.submit')} variant="danger" isLoading={isSubmitting} onPress={submit} />}>
+    <Screen
+      title={t('deleteAccount.title')}
+      footer={<Button label={t('deleteAccount.submit')} variant="danger" isLoading={isSubmitting} onPress={submit} />}>
       <ScrollBody gap={16}>
-        {submitError?.code === 'last_admin' ? (
-          <Banner tone="error" message={getErrorMessage(submitError)} actionLabel={t('deleteAccount.openMembers')} onAction={() => navigation.navigate('Members')} />
-        ) : (
-          <SubmitErrorBanner error={submitError} />
-        )}
+        <ErrorBanner
+          error={submitError}
+          actionLabel={submitError?.code === 'last_admin' && t('deleteAccount.openMembers')}
+          onAction={() => navigation.navigate('Members')}
+        />
         {pendingCount > 0 && <Banner tone="warning" message={t('unsentChangesLost', {count: pendingCount})} />}
         <CardList>
-          <ListRow icon="account-remove-outline" tone="error" title={t('deleteAccount.signInTitle')} subtitle={t('deleteAccount.signInMessage', {email: user?.email})} />
-          {isActive && <ListRow icon="folder-lock-outline" title={t('deleteAccount.recordsTitle')} subtitle={t('deleteAccount.recordsMessage', {clinicName: clinic.name})} />}
+          <ListRow
+            icon="account-remove-outline"
+            tone="error"
+            title={t('deleteAccount.signInTitle')}
+            subtitle={t('deleteAccount.signInMessage', {email: user?.email})}
+          />
+          {isActive && (
+            <ListRow
+              icon="folder-account-outline"
+              title={t('deleteAccount.recordsTitle')}
+              subtitle={t('deleteAccount.recordsMessage', {clinicName: clinic.name})}
+            />
+          )}
         </CardList>
         {user?.hasPassword && <CurrentPasswordField control={control} hint={t('deleteAccount.passwordHint')} />}
       </ScrollBody>

@@ -3,7 +3,6 @@ import {Button, Screen, ScrollBody} from '../components';
 import {resetRequestSchema} from './accountSchemas';
 import {EmailField} from './CredentialFields';
 import {PageIntro} from './PageIntro';
-import {SubmitErrorBanner} from './SubmitErrorBanner';
 import {useApiForm} from './useApiForm';
 import {useApiRequest} from './useApiRequest';
 
@@ -20,11 +19,12 @@ export function ForgotPasswordScreen({navigation, route}) {
   });
 
   return (
-    <Screen footer={<Button label={t('forgotPassword.submit')} isLoading={isSubmitting} onPress={submit} />}>
+    <Screen
+      error={submitError}
+      footer={<Button label={t('forgotPassword.submit')} isLoading={isSubmitting} onPress={submit} />}>
       <ScrollBody gap={16}>
         <PageIntro title={t('forgotPassword.title')} message={t('forgotPassword.message')} />
         <EmailField control={control} returnKeyType="send" onSubmitEditing={submit} />
-        <SubmitErrorBanner error={submitError} />
       </ScrollBody>
     </Screen>
   );

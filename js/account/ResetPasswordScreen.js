@@ -5,7 +5,6 @@ import {Button, FormTextField, Screen, ScrollBody, TextLink, useSnackbar} from '
 import {passwordResetSchema} from './accountSchemas';
 import {NewPasswordField} from './CredentialFields';
 import {PageIntro} from './PageIntro';
-import {SubmitErrorBanner} from './SubmitErrorBanner';
 import {useApiForm} from './useApiForm';
 import {useApiRequest} from './useApiRequest';
 import {useAuthentication} from './useAuthentication';
@@ -36,21 +35,28 @@ export function ResetPasswordScreen({navigation, route}) {
   });
 
   return (
-    <Screen footer={<Button label={t('resetPassword.submit')} isLoading={isSubmitting} onPress={submit} />}>
+    <Screen
+      error={submitError}
+      footer={<Button label={t('resetPassword.submit')} isLoading={isSubmitting} onPress={submit} />}>
       <ScrollBody gap={16}>
         <PageIntro title={t('resetPassword.title')} message={t('resetPassword.message', {email})} />
         <FormTextField
           control={control}
           name="code"
           label={t('fields.resetCode')}
-          labelAction={<TextLink label={t('resetPassword.resendCode')} disabled={resendCode.isPending} onPress={() => resendCode.mutate()} />}
+          labelAction={
+            <TextLink
+              label={t('resetPassword.resendCode')}
+              disabled={resendCode.isPending}
+              onPress={() => resendCode.mutate()}
+            />
+          }
           inputMode="numeric"
           autoComplete="one-time-code"
           maxLength={fieldLimits.PasswordResetRequest.code.maxLength}
           next="password"
         />
         <NewPasswordField control={control} label={t('fields.newPassword')} onSubmitEditing={submit} />
-        <SubmitErrorBanner error={submitError} />
       </ScrollBody>
     </Screen>
   );

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Banner, Button, Logo, Screen, ScrollBody, Stack, Text, TextLink, Touchable} from '../components';
+import {Banner, Button, ErrorBanner, Logo, Screen, ScrollBody, Stack, Text, TextLink, Touchable} from '../components';
 import {useSyncStatus} from '../sync/syncHooks';
 import {useServices} from '../utilities/ServicesContext';
 import {signInSchema} from './accountSchemas';
@@ -8,7 +8,6 @@ import {AppleSignInButton} from './AppleSignInButton';
 import {CurrentPasswordField, EmailField} from './CredentialFields';
 import {PageIntro} from './PageIntro';
 import {useSession} from './session/sessionHooks';
-import {SubmitErrorBanner} from './SubmitErrorBanner';
 import {useApiForm} from './useApiForm';
 import {useAuthentication} from './useAuthentication';
 
@@ -16,7 +15,11 @@ function ExpiredSessionBanner({email}) {
   const {t} = useTranslation('account');
   const {pendingCount} = useSyncStatus();
   return pendingCount > 0 ? (
-    <Banner tone="warning" title={t('signIn.expired')} message={t('signIn.unsentChanges', {count: pendingCount, email})} />
+    <Banner
+      tone="warning"
+      title={t('signIn.expired')}
+      message={t('signIn.unsentChanges', {count: pendingCount, email})}
+    />
   ) : (
     <Banner message={t('signIn.expired')} />
   );
@@ -47,14 +50,22 @@ export function SignInScreen({navigation}) {
           isInvalid={submitError?.code === 'invalid_credentials'}
           returnKeyType="go"
           onSubmitEditing={submit}
-          labelAction={<TextLink label={t('signIn.forgotPassword')} onPress={() => navigation.navigate('ForgotPassword', {email: form.getValues('email')})} />}
+          labelAction={
+            <TextLink
+              label={t('signIn.forgotPassword')}
+              onPress={() => navigation.navigate('ForgotPassword', {email: form.getValues('email')})}
+            />
+          }
         />
-        <SubmitErrorBanner error={submitError} />
+        <ErrorBanner error={submitError} />
         <Stack style={styles.buttons}>
           <Button label={t('signIn.submit')} isLoading={isSubmitting} onPress={submit} />
           {appleSignIn.isSupported && <AppleSignInButton />}
         </Stack>
-        <Touchable aria-label={t('signIn.createAccount')} onPress={() => navigation.navigate('CreateAccount')} style={styles.createAccount}>
+        <Touchable
+          aria-label={t('signIn.createAccount')}
+          onPress={() => navigation.navigate('CreateAccount')}
+          style={styles.createAccount}>
           <Text color="secondaryText" align="center">
             {t('signIn.newHere')}{' '}
             <Text color="primary" weight="semiBold">

@@ -1,10 +1,19 @@
 import pick from 'lodash/pick';
 import {useTranslation} from 'react-i18next';
 import {useSession} from '../account/session/sessionHooks';
-import {SubmitErrorBanner} from '../account/SubmitErrorBanner';
 import {useApiForm} from '../account/useApiForm';
 import {useApiRequest} from '../account/useApiRequest';
-import {Button, Card, DetailFields, ListSkeleton, Screen, ScrollBody, Text, useDiscardGuard, useSnackbar} from '../components';
+import {
+  Button,
+  Card,
+  DetailFields,
+  ListSkeleton,
+  Screen,
+  ScrollBody,
+  Text,
+  useDiscardGuard,
+  useSnackbar,
+} from '../components';
 import {useRecord} from '../storage/queryHooks';
 import {useSyncNow} from '../sync/syncHooks';
 import {ClinicFields} from './ClinicFields';
@@ -30,9 +39,11 @@ function ClinicDetailsForm({clinic, navigation}) {
   const {allowLeave} = useDiscardGuard(isDirty);
 
   return (
-    <Screen title={t('details.title')} footer={<Button label={t('details.submit')} isLoading={isSubmitting} onPress={submit} />}>
+    <Screen
+      title={t('details.title')}
+      error={submitError}
+      footer={<Button label={t('details.submit')} isLoading={isSubmitting} onPress={submit} />}>
       <ScrollBody gap={16}>
-        <SubmitErrorBanner error={submitError} />
         <Text color="secondaryText">{t(`details.message.${clinic.kind}`, {orderPrefix: clinic.orderPrefix})}</Text>
         <ClinicFields control={control} />
       </ScrollBody>
@@ -67,5 +78,9 @@ export function ClinicDetailsScreen({navigation}) {
   if (clinic && session.isAdmin) {
     return <ClinicDetailsForm clinic={clinic} navigation={navigation} />;
   }
-  return <Screen title={t('details.title')}>{clinic ? <ClinicSummary clinic={clinic} /> : <ListSkeleton rowCount={3} />}</Screen>;
+  return (
+    <Screen title={t('details.title')}>
+      {clinic ? <ClinicSummary clinic={clinic} /> : <ListSkeleton rowCount={3} />}
+    </Screen>
+  );
 }

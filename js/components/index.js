@@ -45,6 +45,7 @@ export {SelectSheet} from './overlays/SelectSheet';
 export {useSnackbar} from './overlays/SnackbarProvider';
 export {useDiscardGuard} from './overlays/useDiscardGuard';
 export {EmptyState} from './states/EmptyState';
+export {ErrorBanner} from './states/ErrorBanner';
 export {ErrorBoundary} from './states/ErrorBoundary';
 export {ErrorState, NoResults, RecordRemoved} from './states/MessageStates';
 export {QueryState} from './states/QueryState';

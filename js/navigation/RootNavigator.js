@@ -1,8 +1,9 @@
 import {NavigationContainer} from '@react-navigation/native';
 import {createStackNavigator} from '@react-navigation/stack';
-import {useMemo} from 'react';
+import {useEffect, useMemo} from 'react';
 import {useReducedMotion} from 'react-native-reanimated';
 import {useSession} from '../account/session/sessionHooks';
+import {useDialogs} from '../components';
 import {PushNotifications} from '../notifications/PushNotifications';
 import {SyncNotices} from '../sync/SyncNotices';
 import {createNavigationTheme} from '../theme/libraryThemes';
@@ -58,6 +59,10 @@ export function RootNavigator() {
   const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
   const accessState = getAccessState(session);
   const routes = routesByAccessState[accessState] ?? {...memberRoutes, ...(session.isAdmin && adminRoutes)};
+
+  // A dialog can name a patient, so it must not outlive the screens that opened it.
+  const {cancelDialog} = useDialogs();
+  useEffect(() => cancelDialog, [accessState, cancelDialog]);
 
   return (
     <NavigationContainer ref={navigationRef} theme={navigationTheme} documentTitle={{enabled: false}}>

@@ -61,8 +61,8 @@ export function SettingsScreen() {
             routeName="Profile"
             leading={<Avatar size={52} initials={getDisplayNameInitials(member.displayName)} />}
             title={member.displayName}
-            subtitle={user.email}
-            trailing={<Chip tone="primary" label={t(`common:role.${member.role}`)} />}
+            subtitle={`${t(`common:role.${member.role}`)} · ${user.email}`}
+            subtitleLineCount={1}
           />
         </CardList>
         {isLab && <LabCodeSection clinicId={clinic.id} />}

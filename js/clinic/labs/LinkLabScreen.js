@@ -1,5 +1,4 @@
 import {useTranslation} from 'react-i18next';
-import {SubmitErrorBanner} from '../../account/SubmitErrorBanner';
 import {useApiForm} from '../../account/useApiForm';
 import {useApiRequest} from '../../account/useApiRequest';
 import {Button, Screen, ScrollBody, Text, useSnackbar} from '../../components';
@@ -25,11 +24,20 @@ export function LinkLabScreen({navigation}) {
   });
 
   return (
-    <Screen title={t('labs.link')} leading="close" footer={<Button label={t('labs.linkSubmit')} isLoading={isSubmitting} onPress={submit} />}>
+    <Screen
+      title={t('labs.link')}
+      leading="close"
+      error={submitError}
+      footer={<Button label={t('labs.linkSubmit')} isLoading={isSubmitting} onPress={submit} />}>
       <ScrollBody gap={16}>
         <Text color="secondaryText">{t('labs.linkMessage')}</Text>
-        <CodeField control={control} name="labCode" label={t('fields.labCode')} hint={t('labs.linkHint')} onSubmitEditing={submit} />
-        <SubmitErrorBanner error={submitError} />
+        <CodeField
+          control={control}
+          name="labCode"
+          label={t('fields.labCode')}
+          hint={t('labs.linkHint')}
+          onSubmitEditing={submit}
+        />
       </ScrollBody>
     </Screen>
   );

@@ -3,14 +3,15 @@ import {z} from 'zod';
 import {emailSchema} from '../../account/accountSchemas';
 import {EmailField} from '../../account/CredentialFields';
 import {useSession} from '../../account/session/sessionHooks';
-import {SubmitErrorBanner} from '../../account/SubmitErrorBanner';
 import {useApiForm} from '../../account/useApiForm';
 import {useApiRequest} from '../../account/useApiRequest';
 import {Button, ListSkeleton, QueryState, Screen, ScrollBody, Section, useDialogs, useSnackbar} from '../../components';
 import {CodeCard} from '../CodeCard';
 import {useInviteCode, useReplaceInviteCode} from './memberQueries';
 
-const invitationSchema = z.object({email: z.string().trim().min(1, 'clinic:errors.colleagueEmailRequired').pipe(emailSchema)});
+const invitationSchema = z.object({
+  email: z.string().trim().min(1, 'clinic:errors.colleagueEmailRequired').pipe(emailSchema),
+});
 
 function InviteCodeSection({inviteCode}) {
   const {t} = useTranslation('clinic');
@@ -20,14 +21,24 @@ function InviteCodeSection({inviteCode}) {
   const replaceInviteCode = useReplaceInviteCode();
 
   async function handleReplace() {
-    if (await confirm({title: t('invite.replaceTitle'), message: t('invite.replaceMessage'), confirmLabel: t('invite.replace')})) {
+    if (
+      await confirm({
+        title: t('invite.replaceTitle'),
+        message: t('invite.replaceMessage'),
+        confirmLabel: t('invite.replace'),
+      })
+    ) {
       replaceInviteCode.mutate(undefined, {onSuccess: () => showSnackbar(t('invite.replaced')), onError: showError});
     }
   }
 
   return (
     <Section title={t('fields.inviteCode')} actionLabel={t('invite.replace')} onAction={handleReplace}>
-      <CodeCard code={inviteCode} message={t('invite.codeMessage')} shareText={t('invite.shareText', {clinicName: clinic?.name, inviteCode})} />
+      <CodeCard
+        code={inviteCode}
+        message={t('invite.codeMessage')}
+        shareText={t('invite.shareText', {clinicName: clinic?.name, inviteCode})}
+      />
     </Section>
   );
 }
@@ -48,13 +59,27 @@ export function InviteMemberScreen() {
   });
 
   return (
-    <Screen title={t('invite.title')} footer={query.data && <Button icon="email-outline" label={t('invite.submit')} isLoading={isSubmitting} onPress={submit} />}>
+    <Screen
+      title={t('invite.title')}
+      error={submitError}
+      footer={
+        query.data && (
+          <Button icon="email-outline" label={t('invite.submit')} isLoading={isSubmitting} onPress={submit} />
+        )
+      }>
       <QueryState query={query} skeleton={<ListSkeleton rowCount={2} />}>
         {(inviteCode) => (
           <ScrollBody gap={20}>
             <InviteCodeSection inviteCode={inviteCode} />
-            <EmailField control={control} label={t('invite.email')} hint={t('invite.emailHint')} autoComplete="off" textContentType="emailAddress" returnKeyType="send" onSubmitEditing={submit} />
-            <SubmitErrorBanner error={submitError} />
+            <EmailField
+              control={control}
+              label={t('invite.email')}
+              hint={t('invite.emailHint')}
+              autoComplete="off"
+              textContentType="emailAddress"
+              returnKeyType="send"
+              onSubmitEditing={submit}
+            />
           </ScrollBody>
         )}
       </QueryState>

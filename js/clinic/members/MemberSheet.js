@@ -1,8 +1,7 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSession} from '../../account/session/sessionHooks';
-import {SubmitErrorBanner} from '../../account/SubmitErrorBanner';
-import {Banner, BottomSheet, Button, RadioList, useSnackbar} from '../../components';
+import {Banner, BottomSheet, Button, ErrorBanner, RadioList, useSnackbar} from '../../components';
 import {formatShortDate, formatTime} from '../../utilities/dates';
 import {useServices} from '../../utilities/ServicesContext';
 import {ROLES_BY_CLINIC_KIND} from '../clinicSchemas';
@@ -70,7 +69,7 @@ export function MemberSheet({member, onClose}) {
           </>
         }>
         <LastSyncBanner lastSyncAt={member.lastSyncAt} />
-        <SubmitErrorBanner error={mutation.error} />
+        <ErrorBanner error={mutation.error} />
       </BottomSheet>
     );
   }
@@ -98,7 +97,7 @@ export function MemberSheet({member, onClose}) {
     <BottomSheet isVisible onClose={onClose} title={name} message={member.email} footer={footer}>
       {isPending && <Banner message={t('members.approvalWarning')} />}
       <RoleChoice clinicKind={session.clinic.kind} value={role} onChange={setRole} />
-      <SubmitErrorBanner error={mutation.error} />
+      <ErrorBanner error={mutation.error} />
     </BottomSheet>
   );
 }

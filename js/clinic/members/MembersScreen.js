@@ -9,12 +9,14 @@ import {MemberSheet} from './MemberSheet';
 
 function MemberRow({member, isCurrentUser, onPress}) {
   const {t} = useTranslation('clinic');
+  const isPending = member.state === 'pending';
   return (
     <ListRow
       leading={<Avatar initials={getDisplayNameInitials(member.displayName)} />}
       title={isCurrentUser ? t('members.currentUser', {name: member.displayName}) : member.displayName}
-      subtitle={member.email}
-      trailing={member.state === 'pending' ? <Chip tone="warning" label={t('members.review')} /> : <Chip tone={member.role === 'admin' ? 'primary' : 'neutral'} label={t(`common:role.${member.role}`)} />}
+      subtitle={isPending ? member.email : `${t(`common:role.${member.role}`)} · ${member.email}`}
+      subtitleLineCount={1}
+      trailing={isPending && <Chip tone="warning" label={t('members.review')} />}
       onPress={onPress}
     />
   );
@@ -36,17 +38,34 @@ export function MembersScreen({navigation}) {
   }
 
   return (
-    <Screen title={t('members.title')} subtitle={session.clinic?.name} footer={<Button icon="account-plus-outline" label={t('invite.title')} onPress={() => navigation.navigate('InviteMember')} />}>
+    <Screen
+      title={t('members.title')}
+      subtitle={session.clinic?.name}
+      footer={
+        <Button
+          icon="account-plus-outline"
+          label={t('invite.title')}
+          onPress={() => navigation.navigate('InviteMember')}
+        />
+      }>
       <QueryState query={query} skeleton={<ListSkeleton rowCount={4} />}>
         {(members) => (
           <GroupedList
             sections={createSections(members)}
             onRefresh={query.refetch}
-            renderItem={({item}) => <MemberRow member={item} isCurrentUser={item.id === session.member?.id} onPress={() => setSelectedMember(item)} />}
+            renderItem={({item}) => (
+              <MemberRow
+                member={item}
+                isCurrentUser={item.id === session.member?.id}
+                onPress={() => setSelectedMember(item)}
+              />
+            )}
           />
         )}
       </QueryState>
-      {selectedMember && session.isAdmin && <MemberSheet member={selectedMember} onClose={() => setSelectedMember(null)} />}
+      {selectedMember && session.isAdmin && (
+        <MemberSheet member={selectedMember} onClose={() => setSelectedMember(null)} />
+      )}
     </Screen>
   );
 }

@@ -1,7 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {PageIntro} from '../../account/PageIntro';
 import {useSessionActions} from '../../account/session/sessionHooks';
-import {SubmitErrorBanner} from '../../account/SubmitErrorBanner';
 import {useApiForm} from '../../account/useApiForm';
 import {useApiRequest} from '../../account/useApiRequest';
 import {Button, FormField, RadioList, Screen, ScrollBody, useDiscardGuard} from '../../components';
@@ -34,12 +33,13 @@ export function CreateClinicScreen() {
   useDiscardGuard(isDirty);
 
   return (
-    <Screen footer={<Button label={t('create.submit')} isLoading={isSubmitting} onPress={submit} />}>
+    <Screen
+      error={submitError}
+      footer={<Button label={t('create.submit')} isLoading={isSubmitting} onPress={submit} />}>
       <ScrollBody gap={16}>
         <PageIntro title={t('create.title')} message={t('create.message')} />
         <FormField control={control} name="kind" render={(field) => <ClinicKindChoice {...field} />} />
         <ClinicFields control={control} />
-        <SubmitErrorBanner error={submitError} />
       </ScrollBody>
     </Screen>
   );

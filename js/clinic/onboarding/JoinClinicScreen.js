@@ -1,7 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {PageIntro} from '../../account/PageIntro';
 import {useSessionActions} from '../../account/session/sessionHooks';
-import {SubmitErrorBanner} from '../../account/SubmitErrorBanner';
 import {useApiForm} from '../../account/useApiForm';
 import {useApiRequest} from '../../account/useApiRequest';
 import {Button, Screen, ScrollBody} from '../../components';
@@ -20,11 +19,16 @@ export function JoinClinicScreen() {
   });
 
   return (
-    <Screen footer={<Button label={t('join.submit')} isLoading={isSubmitting} onPress={submit} />}>
+    <Screen error={submitError} footer={<Button label={t('join.submit')} isLoading={isSubmitting} onPress={submit} />}>
       <ScrollBody gap={16}>
         <PageIntro title={t('join.title')} message={t('join.message')} />
-        <CodeField control={control} name="inviteCode" label={t('fields.inviteCode')} hint={t('join.hint')} onSubmitEditing={submit} />
-        <SubmitErrorBanner error={submitError} />
+        <CodeField
+          control={control}
+          name="inviteCode"
+          label={t('fields.inviteCode')}
+          hint={t('join.hint')}
+          onSubmitEditing={submit}
+        />
       </ScrollBody>
     </Screen>
   );

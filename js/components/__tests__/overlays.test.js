@@ -53,6 +53,15 @@ describe('confirm', () => {
     expect(onResolve).toHaveBeenCalledWith(false);
   });
 
+  test('resolves to false when another dialog replaces it', async () => {
+    const openDialog = renderDialogs();
+    const onResolve = await openDialog('confirm', options);
+
+    await openDialog('promptText', PROMPT_OPTIONS);
+
+    expect(onResolve).toHaveBeenCalledWith(false);
+  });
+
   test('hides the screen from screen readers while open', async () => {
     await renderDialogs()('confirm', options);
 

@@ -4,16 +4,20 @@ import {KeyboardStickyView} from 'react-native-keyboard-controller';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {createStyles} from '../../theme/theme';
 import {ButtonRowContext} from '../basics/Button';
-import {layoutStyles} from './Containers';
+import {layoutStyles, Stack} from './Containers';
+import {ErrorBanner} from '../states/ErrorBanner';
 import {ScreenFrame} from './ScreenFrame';
 import {ScreenHeader} from './ScreenHeader';
 
-/** A stack screen: a header, a body, and a row of buttons that stays above the keyboard and the home indicator. */
-export function Screen({footer, floatingButton, children, ...headerProps}) {
+/**
+ * A stack screen: a header, a body, and a row of buttons that stays above the keyboard and the home indicator.
+ * error is a failure of the footer's action, and is shown above the buttons.
+ */
+export function Screen({footer, error, floatingButton, children, ...headerProps}) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const [buttonRowHeight, setButtonRowHeight] = useState(0);
-  const footerHeight = footer ? buttonRowHeight : 0;
+  const [footerContentHeight, setFooterContentHeight] = useState(0);
+  const footerHeight = footer ? footerContentHeight : 0;
 
   return (
     <ScreenFrame
@@ -24,11 +28,14 @@ export function Screen({footer, floatingButton, children, ...headerProps}) {
       footer={
         footer ? (
           <KeyboardStickyView offset={{opened: insets.bottom}} style={[styles.footer, {paddingBottom: insets.bottom}]}>
-            <View
-              style={[layoutStyles.content, styles.buttonRow]}
-              onLayout={(event) => setButtonRowHeight(event.nativeEvent.layout.height)}>
-              <ButtonRowContext.Provider value={true}>{footer}</ButtonRowContext.Provider>
-            </View>
+            <Stack
+              style={[layoutStyles.content, styles.footerContent]}
+              onLayout={(event) => setFooterContentHeight(event.nativeEvent.layout.height)}>
+              <ErrorBanner error={error} />
+              <View style={styles.buttonRow}>
+                <ButtonRowContext.Provider value={true}>{footer}</ButtonRowContext.Provider>
+              </View>
+            </Stack>
           </KeyboardStickyView>
         ) : null
       }>
@@ -39,5 +46,6 @@ export function Screen({footer, floatingButton, children, ...headerProps}) {
 
 const useStyles = createStyles(({colors}) => ({
   footer: {backgroundColor: colors.surface, borderTopWidth: 1, borderTopColor: colors.border},
-  buttonRow: {flexDirection: 'row', gap: 12, paddingVertical: 12},
+  footerContent: {paddingVertical: 12},
+  buttonRow: {flexDirection: 'row', gap: 12},
 }));

@@ -8,6 +8,7 @@ import {Touchable} from '../basics/Touchable';
 export function ListRow({
   title,
   subtitle,
+  subtitleLineCount,
   icon,
   tone,
   leading,
@@ -38,7 +39,7 @@ export function ListRow({
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="caption" color="secondaryText">
+          <Text variant="caption" color="secondaryText" numberOfLines={subtitleLineCount}>
             {subtitle}
           </Text>
         ) : null}

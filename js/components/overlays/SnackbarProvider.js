@@ -1,5 +1,6 @@
 import uniqueId from 'lodash/uniqueId';
 import {createContext, useContext, useMemo, useState} from 'react';
+import {KeyboardStickyView} from 'react-native-keyboard-controller';
 import {Snackbar} from 'react-native-paper';
 import {createStyles} from '../../theme/theme';
 import {CONTENT_MAX_WIDTH} from '../../theme/tokens';
@@ -32,23 +33,26 @@ export function SnackbarProvider({children}) {
     <SnackbarContext.Provider value={snackbar}>
       {children}
       {notice && (
-        <Snackbar
-          key={notice.id}
-          visible
-          duration={notice.actionLabel ? DURATION_WITH_ACTION_MS : DURATION_MS}
-          action={notice.actionLabel ? {label: notice.actionLabel, onPress: notice.onAction} : undefined}
-          onDismiss={() => setNotice(null)}
-          pointerEvents={notice.actionLabel ? 'box-none' : 'none'}
-          wrapperStyle={styles.wrapper}
-          style={styles.snackbar}>
-          {notice.message}
-        </Snackbar>
+        <KeyboardStickyView style={styles.layer}>
+          <Snackbar
+            key={notice.id}
+            visible
+            duration={notice.actionLabel ? DURATION_WITH_ACTION_MS : DURATION_MS}
+            action={notice.actionLabel ? {label: notice.actionLabel, onPress: notice.onAction} : undefined}
+            onDismiss={() => setNotice(null)}
+            pointerEvents={notice.actionLabel ? 'box-none' : 'none'}
+            wrapperStyle={styles.wrapper}
+            style={styles.snackbar}>
+            {notice.message}
+          </Snackbar>
+        </KeyboardStickyView>
       )}
     </SnackbarContext.Provider>
   );
 }
 
 const useStyles = createStyles(({radii}) => ({
+  layer: {position: 'absolute', inset: 0, pointerEvents: 'box-none'},
   wrapper: {bottom: BOTTOM_OFFSET, maxWidth: CONTENT_MAX_WIDTH, alignSelf: 'center', paddingHorizontal: 8},
   snackbar: {borderRadius: radii.field},
 }));

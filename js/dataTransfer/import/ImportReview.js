@@ -6,7 +6,7 @@ import {
   Banner,
   Button,
   EmptyState,
-  getErrorMessage,
+  ErrorBanner,
   Inset,
   Screen,
   ScrollBody,
@@ -116,7 +116,7 @@ export function ImportReview({file: {name, table}, onDiscard}) {
       }>
       <ScrollBody>
         {importing.isError && <Banner tone="error" message={t('import.interrupted')} />}
-        {error && <Banner tone="error" message={getErrorMessage(error)} />}
+        <ErrorBanner error={error} />
         {missingFields.length > 0 && (
           <Banner
             tone="warning"

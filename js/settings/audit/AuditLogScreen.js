@@ -5,7 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {
   Banner,
   EmptyState,
-  getErrorMessage,
+  ErrorBanner,
   GroupedList,
   IconButton,
   IconTile,
@@ -60,9 +60,8 @@ function AuditEventList({events, query}) {
       isLoadingMore={query.isFetchingNextPage}
       footer={
         query.isFetchNextPageError && (
-          <Banner
-            tone="error"
-            message={getErrorMessage(query.error)}
+          <ErrorBanner
+            error={query.error}
             actionLabel={t('common:actions.retry')}
             onAction={() => query.fetchNextPage()}
           />
