@@ -18,7 +18,7 @@ test('catalog editor', async ({practice, openDevice, captureScreen}) => {
 
   await captureSheet(/^Calf circumference/, 'catalog-measurement');
   await captureSheet(/^Color/, 'catalog-color-option');
-  await captureSheet('Add option', 'catalog-new-option');
+  await captureSheet(/^Add option$/, 'catalog-new-option');
   await captureSheet(/^L1960/, 'catalog-billing-code');
   await captureScreen(page, 'catalog-device-options');
 

@@ -66,3 +66,35 @@ test('evaluation of both sides', async ({practice, openDevice, captureScreen}) =
   await page.getByText('Perineum height').scrollIntoViewIfNeeded();
   await captureScreen(page, 'evaluation-summary-bilateral', {isMainScreen: true});
 });
+
+test('evaluation opened from a draft order', async ({practice, lab, openDevice, captureScreen}) => {
+  const patient = await practice.createPatient(PATIENT);
+  const evaluation = await practice.createEvaluation({patient, omittedMeasurementKeys: ['ankleCircumference']});
+  const order = await practice.createOrder({lab, patient, evaluation});
+  const page = await openDevice(practice.clinician);
+  await openPatient(page, patient);
+  await page.getByRole('button', {name: order.number}).click();
+  await pressButton(page, 'Submit');
+  await page.getByText('Needed to submit').waitFor();
+  await captureScreen(page, 'evaluation-measurement-missing');
+});
+
+test('evaluation of the head', async ({practice, openDevice, captureScreen}) => {
+  const page = await startEvaluation(
+    practice,
+    openDevice,
+    await practice.createPatient({firstName: 'Noah', lastName: 'Bennett'}),
+  );
+  await pressButton(page, 'Next: Diagnosis');
+  await page.getByRole('checkbox', {name: 'Cranial remolding orthosis'}).click();
+  await captureScreen(page, 'evaluation-diagnosis-midline');
+  await pressButton(page, 'Next: Measurements');
+  await fillMeasurements(page, {
+    'Head length': '142',
+    'Head width': '128',
+    'Right diagonal': '146',
+    'Left diagonal': '133',
+  });
+  await page.getByText('Cephalic index').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'evaluation-measurements-head');
+});

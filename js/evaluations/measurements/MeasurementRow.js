@@ -85,7 +85,7 @@ const useStyles = createStyles(({tones}) => ({
   row: {paddingVertical: 10, paddingHorizontal: 12},
   errorRow: {backgroundColor: tones.error.background},
   column: {flex: 1},
-  inlineInput: {width: 100},
+  inlineInput: {width: '29%', minWidth: 90, maxWidth: 140},
   sides: {gap: 8, paddingBottom: 2},
   sideColumns: {flexDirection: 'row'},
 }));

@@ -10,14 +10,20 @@ import {findDevices, needsSide} from '../evaluationForm';
 import {AMPUTATION_LEVELS, BODY_SEGMENTS, suggestLevel} from '../evaluationLevels';
 import {StepHeading} from './StepHeading';
 
-const SIDES = ['left', 'right', 'bilateral'];
+const LIMB_SIDES = ['left', 'right', 'bilateral'];
 
-export function DiagnosisStep({form: {values, devices, changeValues}, errors, catalogItems}) {
+export function DiagnosisStep({form: {values, devices, changeValues}, errors, inputsById, catalogItems}) {
   const {t} = useTranslation('evaluations');
   const {diagnoses, side, level, catalogItemIds} = values;
   const availableItems = catalogItems.filter((item) => !item.archivedAt || catalogItemIds.includes(item.id));
   const createLevelOptions = (levels, description) =>
     levels.map((value) => ({value, label: t(`levels.${value}`), description}));
+
+  // Pills cannot take focus, so the stepper reveals their errors by scrolling.
+  function registerScrollTargets(scrollView) {
+    inputsById.set('side', scrollView && {focus: () => scrollView.scrollTo({y: 0})});
+    inputsById.set('catalogItemIds', scrollView && {focus: () => scrollView.scrollToEnd()});
+  }
 
   function addDiagnosis(diagnosis) {
     changeValues({diagnoses: [...diagnoses, diagnosis], side: side ?? getDiagnosisSide(diagnosis)});
@@ -35,7 +41,7 @@ export function DiagnosisStep({form: {values, devices, changeValues}, errors, ca
   }
 
   return (
-    <ScrollBody gap={16}>
+    <ScrollBody ref={registerScrollTargets} gap={16}>
       <StepHeading step="diagnosis" />
       <Stack gap={8}>
         {diagnoses.length < fieldLimits.EvaluationInput.diagnoses.maxItems && (
@@ -49,6 +55,13 @@ export function DiagnosisStep({form: {values, devices, changeValues}, errors, ca
           />
         )}
       </Stack>
+      <Pills
+        label={t('diagnosis.side')}
+        options={(needsSide(devices) ? LIMB_SIDES : ['na']).map((value) => ({value, label: t(`common:side.${value}`)}))}
+        value={side}
+        onChange={(nextSide) => changeValues({side: nextSide})}
+        error={errors.side && t(`feedback.${errors.side}`)}
+      />
       {availableItems.length === 0 && <Banner tone="warning" message={t('diagnosis.emptyCatalog')} />}
       <Pills
         label={t('diagnosis.devices')}
@@ -58,15 +71,6 @@ export function DiagnosisStep({form: {values, devices, changeValues}, errors, ca
         onChange={changeDevices}
         error={errors.catalogItemIds && t(`feedback.${errors.catalogItemIds}`)}
       />
-      {needsSide(devices) && (
-        <Pills
-          label={t('diagnosis.side')}
-          options={SIDES.map((value) => ({value, label: t(`common:side.${value}`)}))}
-          value={side}
-          onChange={(nextSide) => changeValues({side: nextSide})}
-          error={errors.side && t(`feedback.${errors.side}`)}
-        />
-      )}
       <SelectField
         label={t('diagnosis.level')}
         placeholder={t('diagnosis.chooseLevel')}

@@ -1,4 +1,5 @@
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 
 import fieldLimits from '../../api/generated/fieldLimits.json';
 import {ScrollBody, TextField} from '../../components';
@@ -13,6 +14,7 @@ export function NotesStep({form: {values, devices, changeValues}}) {
         label={t('notes.label')}
         isOptional
         multiline
+        inputStyle={styles.input}
         placeholder={t('notes.placeholder')}
         hint={t('notes.hint')}
         maxLength={fieldLimits.EvaluationInput.notes.maxLength}
@@ -22,3 +24,5 @@ export function NotesStep({form: {values, devices, changeValues}}) {
     </ScrollBody>
   );
 }
+
+const styles = StyleSheet.create({input: {minHeight: 220}});

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
-import {formatMeasurement} from '../../catalog/measurementUnits';
+import {formatMeasurement, fromMillimeters} from '../../catalog/measurementUnits';
 import {CardList, Row, Stack, Text} from '../../components';
 import {MarkerBadge} from '../diagrams/MarkerBadge';
 import {CranialIndexCard} from '../measurements/CranialIndexCard';
@@ -11,21 +11,25 @@ import {getMeasurementFeedback} from '../measurements/measurementFeedback';
 import {findMeasurement} from '../measurements/measurementRules';
 import {useMeasurementUnit} from '../measurements/useMeasurementUnit';
 
-function MeasurementValue({definition, entry}) {
+function MeasurementValue({definition, entry, unit, isUnitShown}) {
   const {t} = useTranslation('evaluations');
-  const [unit] = useMeasurementUnit();
   if (!entry) {
     return (
-      <Text color={definition.isRequired ? 'warning' : 'secondaryText'} align="right" style={styles.value}>
+      <Text
+        variant="caption"
+        color={definition.isRequired ? 'warning' : 'secondaryText'}
+        align="right"
+        style={styles.value}>
         {definition.isRequired ? t('summary.missing') : '–'}
       </Text>
     );
   }
+  const {valueMm} = parseEntry(entry);
   const feedback = getMeasurementFeedback({definition, entry, unit});
   return (
     <View style={styles.value}>
       <Text weight="semiBold" align="right">
-        {formatMeasurement(parseEntry(entry).valueMm, unit)}
+        {isUnitShown ? formatMeasurement(valueMm, unit) : fromMillimeters(valueMm, unit)}
       </Text>
       {feedback && (
         <Text variant="caption" color={feedback.tone} align="right">
@@ -39,6 +43,8 @@ function MeasurementValue({definition, entry}) {
 /** One measurement group's drawing, with its required and recorded values in a column for each side. */
 export function MeasurementTable({group: {bodyRegion, sides, definitions}, entries}) {
   const {t} = useTranslation('evaluations');
+  const [unit] = useMeasurementUnit();
+  const isBilateral = sides.length > 1;
   const rows = definitions.filter(
     ({key, isRequired}) => isRequired || sides.some((side) => findMeasurement(entries, key, side)),
   );
@@ -47,8 +53,11 @@ export function MeasurementTable({group: {bodyRegion, sides, definitions}, entri
     <Stack>
       <DiagramCard bodyRegion={bodyRegion} side={sides[0]} measurementKeys={rows.map(({key}) => key)} />
       <CardList>
-        {sides.length > 1 && (
+        {isBilateral && (
           <Row style={styles.header}>
+            <Text variant="label" color="secondaryText" style={styles.label}>
+              {t('summary.unit', {unit})}
+            </Text>
             {sides.map((side) => (
               <Text key={side} variant="label" color="secondaryText" align="right" style={styles.value}>
                 {t(`common:side.${side}`)}
@@ -64,6 +73,8 @@ export function MeasurementTable({group: {bodyRegion, sides, definitions}, entri
               <MeasurementValue
                 key={side}
                 definition={definition}
+                unit={unit}
+                isUnitShown={!isBilateral}
                 entry={findMeasurement(entries, definition.key, side)}
               />
             ))}
@@ -76,8 +87,8 @@ export function MeasurementTable({group: {bodyRegion, sides, definitions}, entri
 }
 
 const styles = StyleSheet.create({
-  header: {justifyContent: 'flex-end', paddingVertical: 8, paddingHorizontal: 12},
+  header: {paddingVertical: 8, paddingHorizontal: 12},
   row: {minHeight: 48, paddingVertical: 8, paddingHorizontal: 12},
-  label: {flex: 1},
-  value: {minWidth: 68},
+  label: {flex: 1, minWidth: 0},
+  value: {minWidth: 52},
 });
