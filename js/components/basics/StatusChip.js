@@ -5,7 +5,7 @@ export const ORDER_STATUS_APPEARANCE = {
   draft: {icon: 'pencil-outline', tone: 'neutral'},
   submitted: {icon: 'send-outline', tone: 'info'},
   in_fabrication: {icon: 'hammer-wrench', tone: 'fabrication'},
-  ready: {icon: 'package-variant-closed-check', tone: 'success'},
+  ready: {icon: 'package-variant-closed', tone: 'success'},
   delivery_scheduled: {icon: 'calendar-check-outline', tone: 'primary'},
   delivered: {icon: 'check-circle', tone: 'neutral'},
   on_hold: {icon: 'pause-circle-outline', tone: 'warning'},

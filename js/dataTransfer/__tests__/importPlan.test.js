@@ -149,6 +149,12 @@ describe('invalid rows', () => {
     expect(plan.invalidRows).toMatchObject([{rowNumber: 4, problems: [{field}]}]);
   });
 
+  test('names a spreadsheet serial number as the cause', async () => {
+    const plan = await planImport(['Name,DOB', 'Owen Fitzgerald,23440']);
+
+    expect(plan.invalidRows).toMatchObject([{problems: [{messageKey: 'dataTransfer:rowErrors.dateSerialNumber'}]}]);
+  });
+
   test('does not guess where a three-word name splits', async () => {
     const plan = await planImport(['Name,DOB', 'Maria De Cruz,1950-01-02']);
 

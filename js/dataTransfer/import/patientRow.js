@@ -13,6 +13,8 @@ const SEXES_BY_SPELLING = new Map(
 const NULL_MARKER = /^(null|n\/?a|#n\/a|nan|\\N|-+|—)$/i;
 /** A spreadsheet has rewritten a long number as 1.23E+11 and lost its digits. */
 const SCIENTIFIC_NOTATION = /^\d([.,]\d+)?E\+\d+$/i;
+/** A spreadsheet's day count. Its epoch is unknown, and it could also be a date without separators. */
+const DATE_SERIAL_NUMBER = /^\d{5}$/;
 
 const TEXT_FIELDS = ['mrn', 'phone', 'email', 'payer', 'materialAllergies', 'notes'];
 
@@ -56,7 +58,7 @@ export function convertPatientRow(cells, {mapping, columnCount, dob, patientSche
     addProblem('fullName', 'dataTransfer:rowErrors.fullName');
   }
   if (dob === null && getCell('dob') !== '') {
-    addProblem('dob', 'dataTransfer:rowErrors.dob');
+    addProblem('dob', `dataTransfer:rowErrors.${DATE_SERIAL_NUMBER.test(getCell('dob')) ? 'dateSerialNumber' : 'dob'}`);
   }
   const sex = SEXES_BY_SPELLING.get(
     getOptionalCell('sex')
