@@ -27,9 +27,7 @@ const usage = `usage: trimline COMMAND
   serve              apply pending migrations, then run the API and the background jobs
   migrate            apply pending migrations
   import-codes FILE  replace the diagnosis codes with a CDC ICD-10-CM release (zip or text)
-  rotate-epoch       make every device pull again from zero; run it after a restore
-
-Settings come from the environment.`
+  rotate-epoch       make every device pull again from zero; run it after a restore`
 
 func main() {
 	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)

@@ -41,6 +41,21 @@ func TestEachDeviceOfMemberReceivesPush(t *testing.T) {
 	}
 }
 
+func TestStreamWithoutUsableCursorStartsFromNow(t *testing.T) {
+	t.Parallel()
+	for name, lastEventID := range map[string]string{"first stream": "", "cursor from before a restore": "999999999"} {
+		t.Run(name, func(t *testing.T) {
+			f := recordtest.NewFixture(t, apptest.GetServer(t))
+			orderID := f.SubmitOrder(t, nil)
+			stream := f.Lab.OpenEventStream(t, lastEventID)
+
+			f.Practice.Apply(t, "withdrawOrder", orderID, nil)
+
+			assert.Equal(t, "draft", waitForPush(t, stream).Status)
+		})
+	}
+}
+
 func TestUndeliveredNotificationIsMailedAfterDelay(t *testing.T) {
 	t.Parallel()
 	f := recordtest.NewFixture(t, apptest.StartServer(t))
@@ -53,6 +68,18 @@ func TestUndeliveredNotificationIsMailedAfterDelay(t *testing.T) {
 	assert.Equal(t, fmt.Sprintf("Order %s is submitted", orderNumber), f.Server.WaitForMail(t, f.Lab.Email, 1).Subject)
 }
 
+func TestStreamedNotificationIsMailedIfNoPullFollows(t *testing.T) {
+	t.Parallel()
+	f := recordtest.NewFixture(t, apptest.StartServer(t))
+	f.Lab.Pull(t)
+	f.SubmitOrder(t, nil)
+	waitForPush(t, f.Lab.OpenEventStream(t, "0"))
+
+	sendMissedNotifications(t, f.Server)
+
+	assert.Len(t, f.Server.Mailer.ListMessages(f.Lab.Email), 1)
+}
+
 func TestNotificationMailSkipsActorAndMembersWhoNeedNone(t *testing.T) {
 	t.Parallel()
 	f := recordtest.NewFixture(t, apptest.StartServer(t))
@@ -60,9 +87,11 @@ func TestNotificationMailSkipsActorAndMembersWhoNeedNone(t *testing.T) {
 	optedOut, removed := f.AddMember(t, model.RoleTechnician), f.AddMember(t, model.RoleTechnician)
 	optedOut.Send(t, http.MethodPatch, "/me", api.AccountUpdateRequest{PushOptIn: new(false)}).RequireStatus(t, http.StatusOK)
 	f.Lab.AddPendingMember(t)
+	f.Lab.Pull(t)
 	f.SubmitOrder(t, nil)
 	f.Lab.RemoveMember(t, removed.Client)
-	waitForPush(t, f.Lab.OpenEventStream(t, ""))
+	waitForPush(t, f.Lab.OpenEventStream(t, "0"))
+	f.Lab.Pull(t)
 
 	sendMissedNotifications(t, f.Server)
 

@@ -83,8 +83,8 @@ type Service struct {
 	Now func() time.Time
 }
 
-// Deliver calls send for each notification of the member that follows cursor or that no stream has carried,
-// and returns the next cursor. The first cursor of a stream is its Last-Event-ID header, which may be empty.
+// Deliver calls send for each notification of the member that follows cursor, and returns the next cursor.
+// The first cursor of a stream is its Last-Event-ID header. Without one, the stream starts from now.
 func (s *Service) Deliver(
 	ctx context.Context, memberID uuid.UUID, cursor string, send func(id string, message Message) error,
 ) (string, error) {
@@ -94,8 +94,7 @@ func (s *Service) Deliver(
 		return cursor, err
 	}
 	var rows []notification
-	err = db.Where("member_id = ? AND created_at > ?", memberID, s.Now().Add(-replayWindow)).
-		Where("sequence > ? OR delivered_at IS NULL", sequence).
+	err = db.Where("member_id = ? AND sequence > ? AND created_at > ?", memberID, sequence, s.Now().Add(-replayWindow)).
 		Order("sequence").Limit(replayBatchSize).Find(&rows).Error
 	if err != nil {
 		return cursor, fmt.Errorf("list notifications of member %s: %w", memberID, err)
@@ -104,7 +103,7 @@ func (s *Service) Deliver(
 		if err := send(formatCursor(row.Sequence), Message{OrderNumber: row.OrderNumber, Status: row.Status}); err != nil {
 			return formatCursor(sequence), err
 		}
-		sequence = max(sequence, row.Sequence)
+		sequence = row.Sequence
 		if err := db.Model(&row).Update("delivered_at", s.Now()).Error; err != nil {
 			return formatCursor(sequence), fmt.Errorf("mark notification %s as delivered: %w", row.ID, err)
 		}
@@ -112,31 +111,38 @@ func (s *Service) Deliver(
 	return formatCursor(sequence), nil
 }
 
-// resolveCursor parses cursor. Without a valid one, a stream starts after the member's latest notification.
+// ResolveCursor returns the cursor at which a stream with the header lastEventID starts.
+func (s *Service) ResolveCursor(ctx context.Context, memberID uuid.UUID, lastEventID string) (string, error) {
+	sequence, err := resolveCursor(s.DB.WithContext(ctx), memberID, lastEventID)
+	return formatCursor(sequence), err
+}
+
+// resolveCursor returns the member's latest sequence if cursor is empty or, as after a restore, beyond it.
 func resolveCursor(db *gorm.DB, memberID uuid.UUID, cursor string) (int64, error) {
-	if sequence, err := strconv.ParseInt(cursor, 10, 64); err == nil {
-		return sequence, nil
-	}
-	var sequence int64
+	var latestSequence int64
 	err := db.Raw("SELECT coalesce(max(sequence), 0) FROM notifications WHERE member_id = ?", memberID).
-		Scan(&sequence).Error
+		Scan(&latestSequence).Error
 	if err != nil {
 		return 0, fmt.Errorf("read latest notification of member %s: %w", memberID, err)
 	}
-	return sequence, nil
+	if sequence, err := strconv.ParseInt(cursor, 10, 64); err == nil {
+		return min(sequence, latestSequence), nil
+	}
+	return latestSequence, nil
 }
 
 func formatCursor(sequence int64) string {
 	return strconv.FormatInt(sequence, 10)
 }
 
-// Undelivered is a notification that no stream has carried, with the address of its member.
+// Undelivered is a notification that reached no device, with the address of its member.
 type Undelivered struct {
 	Message
 	Email string
 }
 
 // GetUndelivered returns a not_found error if the notification was delivered, or its member opted out or left.
+// A write to a suspended phone's connection succeeds too, so delivery counts only if the member has pulled since.
 func (s *Service) GetUndelivered(ctx context.Context, id uuid.UUID) (Undelivered, error) {
 	var undelivered Undelivered
 	result := s.DB.WithContext(ctx).Raw(`
@@ -144,7 +150,8 @@ func (s *Service) GetUndelivered(ctx context.Context, id uuid.UUID) (Undelivered
 		FROM notifications
 		JOIN members ON members.id = notifications.member_id AND members.state = 'active' AND members.push_opt_in
 		JOIN users ON users.id = members.user_id AND users.email <> ''
-		WHERE notifications.id = ? AND notifications.delivered_at IS NULL`, id).Scan(&undelivered)
+		WHERE notifications.id = ?
+			AND (notifications.delivered_at IS NULL OR coalesce(members.last_sync_at < notifications.created_at, true))`, id).Scan(&undelivered)
 	if result.Error != nil {
 		return Undelivered{}, fmt.Errorf("read notification %s: %w", id, result.Error)
 	}
