@@ -82,7 +82,7 @@ export const FakeCameraImage = memo(function CameraImage({stepIndex, style}) {
             strokeLinejoin="round"
           />
         ))}
-        <Rect x={-200} y={-530} width={400} height={80} fill="url(#fade)" />
+        <Rect x={-200} y={-535} width={400} height={105} fill="url(#fade)" />
       </Svg>
     </View>
   );
