@@ -1,4 +1,3 @@
-import {AxiosError} from 'axios';
 import {ApiAccount} from '../demo/api/ApiAccount';
 import {DEFAULT_PATIENT} from '../demo/api/recordDefaults';
 import {InMemoryServer} from '../inMemoryServer/InMemoryServer';
@@ -35,12 +34,4 @@ export function setUpInMemoryFixture() {
 
 export function savePatient(device, base, fields) {
   return device.write((batch) => batch.save('patient', {base, payload: {...DEFAULT_PATIENT, ...fields}}));
-}
-
-export function createNetworkError(config) {
-  return new AxiosError('injected network error', AxiosError.ERR_NETWORK, config);
-}
-
-export function createStatusError(config, status, data = {}) {
-  return new AxiosError(`injected status ${status}`, AxiosError.ERR_BAD_RESPONSE, config, null, {status, data, config});
 }

@@ -44,5 +44,5 @@ export async function startGoServer() {
     await stop();
     throw new Error(`${error.message}\nServer output:\n${log}`);
   }
-  return {url: `http://127.0.0.1:${apiPort}`, databaseUrl, readLog, stop};
+  return {url: `http://127.0.0.1:${apiPort}`, apiPort, metricsPort, stop};
 }

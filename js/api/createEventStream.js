@@ -18,7 +18,8 @@ export function createEventStream({services: {apiBaseUrl, eventSource, random}, 
 
   function handleEvent({name, data, lastEventId}) {
     failureCount = 0;
-    if (name === 'push') {
+    if (lastEventId && lastEventId !== attempt.lastEventId) {
+      attempt.lastEventId = lastEventId;
       database.transaction((transaction) => writeValue(transaction, LAST_EVENT_ID_KEY, lastEventId));
     }
     events.emit(name, {data: JSON.parse(data), lastEventId});
@@ -40,6 +41,7 @@ export function createEventStream({services: {apiBaseUrl, eventSource, random}, 
     if (attempt !== currentAttempt) {
       return;
     }
+    attempt.lastEventId = lastEventId;
     attempt.close = eventSource.connect({
       url: `${apiBaseUrl}/events`,
       headers: {

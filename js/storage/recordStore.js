@@ -3,6 +3,12 @@ import partition from 'lodash/partition';
 import {RECORD_TABLES} from './recordTables';
 import {IN_JSON_ARRAY} from './statements';
 
+function createRow({id, record, isPending}, getters) {
+  const row = [id, isPending ? 1 : 0, JSON.stringify(record)];
+  getters.forEach((getValue) => row.push(getValue(record) ?? null));
+  return row;
+}
+
 /**
  * Replaces the copies that screens show.
  * @param {{type: string, id: string, record: object | null, isPending?: boolean}[]} copies A null record deletes the row.
@@ -15,12 +21,7 @@ export async function writeVisibleCopies(transaction, copies) {
     await transaction.insertRows(
       table,
       ['id', 'is_pending', 'data', ...Object.keys(columns)],
-      upserts.map(({id, record, isPending}) => [
-        id,
-        isPending ? 1 : 0,
-        JSON.stringify(record),
-        ...getters.map((getValue) => getValue(record) ?? null),
-      ]),
+      upserts.map((copy) => createRow(copy, getters)),
     );
     if (deletions.length > 0) {
       await transaction.execute(`DELETE FROM ${table} WHERE id ${IN_JSON_ARRAY}`, [

@@ -1,5 +1,6 @@
 import camelCase from 'lodash/camelCase';
 import chunk from 'lodash/chunk';
+import flatten from 'lodash/flatten';
 import memoize from 'lodash/memoize';
 
 /** SQL for `column IN (...)` that takes the whole list as one JSON parameter. */
@@ -36,6 +37,6 @@ export async function insertRows(execute, table, columns, rows) {
   const rowPlaceholder = `(${columns.map(() => '?').join(',')})`;
   for (const rowChunk of chunk(rows, ROWS_PER_INSERT)) {
     const placeholders = rowChunk.map(() => rowPlaceholder).join(',');
-    await execute(`INSERT OR REPLACE INTO ${table} (${columns.join(',')}) VALUES ${placeholders}`, rowChunk.flat());
+    await execute(`INSERT OR REPLACE INTO ${table} (${columns.join(',')}) VALUES ${placeholders}`, flatten(rowChunk));
   }
 }

@@ -1,4 +1,6 @@
 const FILE_KEY = 'database';
+// The file is in memory already, so a journal file would only copy pages. The cache has the phone's size.
+const PRAGMAS = 'PRAGMA journal_mode = MEMORY; PRAGMA cache_size = -16384';
 
 function createConnection(sqlite, saveFile) {
   // sql.js frees every prepared statement on export, so the cache is cleared with it.
@@ -51,6 +53,7 @@ export function createSqlJsDriver(loadSqlJs, storage) {
     async open() {
       const {Database} = await loadSqlJs();
       sqlite ??= new Database(await storage?.get(FILE_KEY));
+      sqlite.run(PRAGMAS);
       return createConnection(sqlite, storage && ((bytes) => storage.set(FILE_KEY, bytes)));
     },
 

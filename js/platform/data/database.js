@@ -16,6 +16,8 @@ export const database = {
     const connection = open({name: 'trimline.db', location: DIRECTORY, encryptionKey});
     await connection.execute('PRAGMA journal_mode = WAL');
     await connection.execute('PRAGMA synchronous = FULL');
+    // 16 MB holds the search indexes of 50,000 orders, which SQLCipher would otherwise decrypt for each search.
+    await connection.execute('PRAGMA cache_size = -16384');
 
     return {
       execute: async (sql, params) => (await connection.execute(sql, params)).rows,

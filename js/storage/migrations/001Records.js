@@ -17,8 +17,9 @@ export const recordStatements = [
   ...defineRecordTable(
     'patients',
     ['sort_key TEXT', 'search_text TEXT', 'dob TEXT', 'mrn TEXT', 'deleted_at TEXT'],
-    ['deleted_at, sort_key, search_text', 'dob', 'mrn'],
+    ['deleted_at, sort_key, search_text, id', 'dob', 'mrn'],
   ),
+  'CREATE INDEX deleted_patients ON patients (deleted_at, id) WHERE deleted_at IS NOT NULL',
   ...defineRecordTable(
     'evaluations',
     ['patient_id TEXT', 'status TEXT', 'created_at TEXT', 'updated_at TEXT'],
@@ -47,10 +48,10 @@ export const recordStatements = [
       'updated_at TEXT',
     ],
     [
-      'updated_at, status, search_text, patient_id',
-      'status, updated_at',
+      'updated_at, search_text, patient_id',
+      'status, updated_at, clinic_id',
       'status, due_sort_key',
-      'is_open, due_sort_key',
+      'is_open, due_sort_key, status',
       'clinic_id, is_open, due_sort_key',
       'patient_id, created_at',
       'evaluation_id',

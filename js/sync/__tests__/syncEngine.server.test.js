@@ -1,10 +1,6 @@
 import {DEFAULT_PATIENT} from '../../../dev/demo/api/recordDefaults';
-import {
-  createNetworkError,
-  createStatusError,
-  savePatient,
-  setUpInMemoryFixture,
-} from '../../../dev/testing/inMemoryFixture';
+import {savePatient, setUpInMemoryFixture} from '../../../dev/testing/inMemoryFixture';
+import {createNetworkError, createStatusError} from '../../../dev/testing/injectedErrors';
 import {waitUntil} from '../../../dev/testing/waitUntil';
 
 const fixture = setUpInMemoryFixture();

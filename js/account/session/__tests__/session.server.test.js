@@ -1,10 +1,6 @@
-import {
-  createNetworkError,
-  registerPracticeAdmin,
-  savePatient,
-  setUpInMemoryFixture,
-} from '../../../../dev/testing/inMemoryFixture';
+import {registerPracticeAdmin, savePatient, setUpInMemoryFixture} from '../../../../dev/testing/inMemoryFixture';
 import {ApiAccount} from '../../../../dev/demo/api/ApiAccount';
+import {createNetworkError} from '../../../../dev/testing/injectedErrors';
 import {waitUntil} from '../../../../dev/testing/waitUntil';
 import {setDraft} from '../../../sync/draftsSlice';
 
