@@ -89,9 +89,11 @@ func (feed *Feed) readHead(ctx context.Context, clinicID uuid.UUID) (cursor, err
 }
 
 func (feed *Feed) appendChanges(ctx context.Context, page *Page, clinicID uuid.UUID) (err error) {
+	// With the limit in a subquery the planner reads the index in order. With a plain limit, and no statistics yet for
+	// a freshly imported clinic, it sorts the whole remaining feed for every page.
 	rows, err := feed.db.WithContext(ctx).Raw(`
 		SELECT sequence, concat('{"type":"', record_type, '","id":"', record_id, '","record":', payload, '}')
-		FROM feed_entries WHERE clinic_id = ? AND sequence > ? ORDER BY sequence LIMIT ?`,
+		FROM feed_entries WHERE clinic_id = ? AND sequence > ? ORDER BY sequence LIMIT (SELECT ?::integer)`,
 		clinicID, page.AfterSequence, maxPageRowCount,
 	).Rows()
 	if err != nil {

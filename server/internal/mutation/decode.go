@@ -6,13 +6,17 @@ import (
 	"fmt"
 
 	"github.com/google/uuid"
+	"golang.org/x/sync/errgroup"
 
 	"trimline/server/api"
 	"trimline/server/api/payload"
 	"trimline/server/internal/model"
 )
 
-const contractFileName = "mutations.yaml"
+const (
+	contractFileName = "mutations.yaml"
+	decodeChunkSize  = 125
+)
 
 // contract holds what mutations.yaml declares about a batch.
 type contract struct {
@@ -52,23 +56,41 @@ func (c contract) decodeBatch(body []byte) ([]decodedMutation, error) {
 		return nil, model.Errorf(model.CodeTooLarge, "batch has %d mutations, the limit is %d",
 			len(request.Mutations), c.maxMutationCount)
 	}
+
+	// Validation is the largest share of a batch's processor time, and needs no lock, so it uses every core.
 	batch := make([]decodedMutation, len(request.Mutations))
-	for index, item := range request.Mutations {
-		var id *uuid.UUID
-		if json.Unmarshal(item["id"], &id) != nil || id == nil {
-			return nil, model.NewFieldError(fmt.Sprintf("mutations.%d.id", index), model.FieldInvalid)
-		}
-		err := c.decodeMutation(item, &batch[index])
-		if violations, isInvalid := errors.AsType[*api.ValidationError](err); isInvalid {
-			batch[index] = decodedMutation{
-				Mutation:        payload.Mutation{ID: *id},
-				validationError: &model.Error{Code: model.CodeInvalidRequest, Message: err.Error(), Fields: violations.Fields},
+	var decoders errgroup.Group
+	for start := 0; start < len(batch); start += decodeChunkSize {
+		decoders.Go(func() (err error) {
+			for index := start; index < min(start+decodeChunkSize, len(batch)) && err == nil; index++ {
+				batch[index], err = c.decodeItem(index, request.Mutations[index])
 			}
-		} else if err != nil {
-			return nil, err
-		}
+			return err
+		})
+	}
+	if err := decoders.Wait(); err != nil {
+		return nil, err
 	}
 	return batch, nil
+}
+
+func (c contract) decodeItem(index int, item map[string]json.RawMessage) (decoded decodedMutation, err error) {
+	// Fiber's recovery does not cover this goroutine, and a panic must not end the process.
+	defer func() {
+		if recovered := recover(); recovered != nil {
+			err = fmt.Errorf("decode mutation at index %d: panic: %v", index, recovered)
+		}
+	}()
+	var id *uuid.UUID
+	if json.Unmarshal(item["id"], &id) != nil || id == nil {
+		return decoded, model.NewFieldError(fmt.Sprintf("mutations.%d.id", index), model.FieldInvalid)
+	}
+	err = c.decodeMutation(item, &decoded)
+	if violations, isInvalid := errors.AsType[*api.ValidationError](err); isInvalid {
+		refusal := &model.Error{Code: model.CodeInvalidRequest, Message: err.Error(), Fields: violations.Fields}
+		return decodedMutation{Mutation: payload.Mutation{ID: *id}, validationError: refusal}, nil
+	}
+	return decoded, err
 }
 
 // decodeMutation validates the envelope and the payload apart, so that a payload's field paths start at the payload.

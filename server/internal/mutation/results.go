@@ -24,7 +24,7 @@ func loadResults(db *gorm.DB, batch []decodedMutation) (map[uuid.UUID]mutationRe
 		ids[index] = item.ID
 	}
 	var rows []mutationResult
-	if err := db.Find(&rows, "id = ANY(?::uuid[])", sqlarray.OfIDs(ids)).Error; err != nil {
+	if err := sqlarray.SelectByIDs(db.Model(&mutationResult{}), ids).Find(&rows).Error; err != nil {
 		return nil, fmt.Errorf("read results of %d mutations: %w", len(ids), err)
 	}
 	results := make(map[uuid.UUID]mutationResult, len(batch))

@@ -72,10 +72,8 @@ func (s *Service) listPracticeIDs(ctx context.Context, actor model.Actor, refere
 		return []uuid.UUID{actor.ClinicID}, nil
 	}
 	var practiceIDs []uuid.UUID
-	err := s.db.WithContext(ctx).Model(&model.Order{}).Distinct().
-		Where("id = ANY(?::uuid[]) AND shared_lab_id = ?", sqlarray.OfIDs(referencedIDs), actor.ClinicID).
-		Pluck("clinic_id", &practiceIDs).Error
-	if err != nil {
+	owners := s.db.WithContext(ctx).Model(&model.Order{}).Select("clinic_id").Where("shared_lab_id = ?", actor.ClinicID)
+	if err := sqlarray.SelectByIDs(owners, referencedIDs).Scan(&practiceIDs).Error; err != nil {
 		return nil, fmt.Errorf("list practices for a batch of lab %s: %w", actor.ClinicID, err)
 	}
 	return practiceIDs, nil

@@ -4,16 +4,13 @@ import (
 	"fmt"
 
 	"github.com/google/uuid"
-	"gorm.io/gorm/clause"
+	"gorm.io/gorm"
 
 	"trimline/server/api/payload"
 	"trimline/server/internal/changefeed"
 	"trimline/server/internal/model"
 	"trimline/server/internal/sqlarray"
 )
-
-// writeBatchSize keeps a statement of the widest table below PostgreSQL's 65,535 parameters.
-const writeBatchSize = 1000
 
 type entity interface {
 	GetRecord() model.Record
@@ -89,7 +86,7 @@ func (table *Table[Entity]) List(condition string, arguments ...any) ([]Entity, 
 	if err := table.flush(); err != nil {
 		return nil, err
 	}
-	return table.queryRows(condition, arguments...)
+	return table.queryRows(table.store.Tx.DB.Where(condition, arguments...))
 }
 
 // Put creates or replaces a row, and writes it to its owner's feed. An existing row must have been read first.
@@ -138,7 +135,7 @@ func (table *Table[Entity]) loadRow(id uuid.UUID) (*cachedRow[Entity], error) {
 		ids = append(ids, table.store.prefetchIDs...)
 		table.isPrefetched = true
 	}
-	if _, err := table.queryRows("id = ANY(?::uuid[])", sqlarray.OfIDs(ids)); err != nil {
+	if _, err := table.queryRows(sqlarray.SelectByIDs(table.store.Tx.DB.Model(new(Entity)), ids)); err != nil {
 		return nil, err
 	}
 	for _, requestedID := range ids {
@@ -149,10 +146,10 @@ func (table *Table[Entity]) loadRow(id uuid.UUID) (*cachedRow[Entity], error) {
 	return table.rows[id], nil
 }
 
-func (table *Table[Entity]) queryRows(condition string, arguments ...any) ([]Entity, error) {
+func (table *Table[Entity]) queryRows(query *gorm.DB) ([]Entity, error) {
 	var values []Entity
-	if err := table.store.Tx.DB.Where(condition, arguments...).Find(&values).Error; err != nil {
-		return nil, fmt.Errorf("read %s rows where %s: %w", table.recordType, condition, err)
+	if err := query.Find(&values).Error; err != nil {
+		return nil, fmt.Errorf("read %s rows: %w", table.recordType, err)
 	}
 	for _, value := range values {
 		if id := value.GetRecord().ID; table.rows[id] == nil {
@@ -201,15 +198,11 @@ func (table *Table[Entity]) flush() error {
 			return fmt.Errorf("delete %d %s rows: %w", len(deletedIDs), table.recordType, err)
 		}
 	}
-	if len(updated) > 0 {
-		if err := db.Clauses(clause.OnConflict{UpdateAll: true}).CreateInBatches(updated, writeBatchSize).Error; err != nil {
-			return fmt.Errorf("update %d %s rows: %w", len(updated), table.recordType, err)
-		}
+	if err := replaceRows(db, updated); err != nil {
+		return fmt.Errorf("update %d %s rows: %w", len(updated), table.recordType, err)
 	}
-	if len(inserted) > 0 {
-		if err := db.CreateInBatches(inserted, writeBatchSize).Error; err != nil {
-			return fmt.Errorf("insert %d %s rows: %w", len(inserted), table.recordType, err)
-		}
+	if err := insertRows(db, inserted); err != nil {
+		return fmt.Errorf("insert %d %s rows: %w", len(inserted), table.recordType, err)
 	}
 	return nil
 }

@@ -5,6 +5,7 @@ package sqlarray
 import (
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5/pgtype"
+	"gorm.io/gorm"
 )
 
 // Of returns elements as a one-dimensional array.
@@ -20,4 +21,15 @@ func OfIDs(ids []uuid.UUID) pgtype.Array[pgtype.UUID] {
 		elements[index] = pgtype.UUID{Bytes: id, Valid: true}
 	}
 	return Of(elements)
+}
+
+// SelectByIDs runs query, which names a table, once for each distinct id, in one statement.
+//
+// This form is always an index lookup. For `id = ANY(...)` PostgreSQL can cache a sequential scan while a table is
+// small, and then compares every row with every id until the table is analyzed.
+func SelectByIDs(query *gorm.DB, ids []uuid.UUID) *gorm.DB {
+	return query.Session(&gorm.Session{NewDB: true}).Raw(
+		"SELECT found.* FROM (SELECT DISTINCT unnest(?::uuid[])) AS ids (requested_id), LATERAL (? LIMIT 1) AS found",
+		OfIDs(ids), query.Where("id = requested_id"),
+	)
 }
