@@ -43,7 +43,7 @@ export function getViewport(page) {
 }
 
 export async function waitForMesh(page) {
-  await expect(getViewport(page).locator('canvas')).toBeVisible();
+  await expect(getViewport(page).locator('canvas[data-engine]')).toBeVisible();
 }
 
 /** Converts fractions of the viewport, from its top left, to page coordinates. */

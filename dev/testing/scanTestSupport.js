@@ -2,7 +2,7 @@ import {act, fireEvent, screen} from '@testing-library/react-native';
 import {State} from 'react-native-gesture-handler';
 import {fireGestureHandler, getByGestureTestId} from 'react-native-gesture-handler/jest-utils';
 
-/** A 400 mm tube fills the preview's viewport at one point per millimeter, with its middle at `VIEWPORT_CENTER`. */
+/** The preview shows a 400 mm tube at about one point per millimeter, with its middle at `VIEWPORT_CENTER`. */
 const VIEWPORT = {width: 400, height: 492};
 const VIEWPORT_CENTER = {x: 200, y: 260};
 

@@ -10,13 +10,13 @@ test('scan preview and viewer', async ({practice, openDevice, captureScreen}) =>
   await captureScreen(page, 'scan-step-empty');
 
   await captureScan(page);
-  await tapMesh(page, {x: 0.4, y: 0.46});
-  await captureScreen(page, 'scan-preview', {isMainScreen: true});
-  await tapMesh(page, {x: 0.37, y: 0.76});
+  await tapMesh(page, {x: 0.4, y: 0.45});
+  await captureScreen(page, 'scan-preview');
+  await tapMesh(page, {x: 0.38, y: 0.73});
   await page.getByRole('radio', {name: /^Foot length/}).click();
   await tapMesh(page, {x: 0.31, y: 0.9});
   await tapMesh(page, {x: 0.68, y: 0.91});
-  await captureScreen(page, 'scan-preview-length');
+  await captureScreen(page, 'scan-preview-length', {isMainScreen: true});
 
   await pressButton(page, 'Back');
   await captureScreen(page, 'scan-step-unfinished');

@@ -9,8 +9,7 @@ import {formatLimb} from './scanLabels';
 import {useScanModel} from './useScanModel';
 import {Backdrop} from './viewer/Backdrop';
 import {MeshCanvas} from './viewer/MeshCanvas';
-import {computeFraming, createProjection} from './viewer/projection';
-import {INITIAL_VIEW} from './viewer/useOrbitView';
+import {computeFraming, createProjection, INITIAL_VIEW} from './viewer/projection';
 
 /** A larger file is downloaded and decoded only when the user opens it. */
 const MAX_PICTURE_BYTE_COUNT = 5 * 1024 * 1024;

@@ -1,3 +1,4 @@
+import last from 'lodash/last';
 import pick from 'lodash/pick';
 import {useEffect, useEffectEvent} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -18,7 +19,7 @@ export function LandmarkEditor({
   title,
   model,
   draft,
-  definitions,
+  definitions: initialDefinitions,
   isAccepting,
   onPlacementsChange,
   onAccept,
@@ -28,13 +29,13 @@ export function LandmarkEditor({
   const editor = useLandmarkEditor({
     model,
     bodySegment: draft.bodySegment,
-    definitions,
+    definitions: initialDefinitions,
     initialPlacements: pick(
       draft.placements,
-      definitions.map(({key}) => key),
+      initialDefinitions.map(({key}) => key),
     ),
   });
-  const {placements, measurements, activeKey, focusedKey} = editor;
+  const {definitions, placements, measurements, activeKey, focusedKey} = editor;
   const focused = measurements.find(({key}) => key === focusedKey);
   const findDefinition = (key) => definitions.find((definition) => definition.key === key);
 
@@ -54,7 +55,7 @@ export function LandmarkEditor({
       <MeshViewport
         model={model}
         topPadding={GUIDANCE_HEIGHT}
-        focusPoint={focused?.points[0]}
+        focusPoint={last(focused?.points)}
         isUpUnknown={draft.source === 'import'}
         onTap={editor.placeLandmark}
         renderOverlay={(projection) => (

@@ -17,6 +17,9 @@ import {computeDistance} from '../geometry/vector';
 /** Heights start at the floor and sound-side values belong to the other limb; a scan shows neither. */
 const MANUAL_ONLY_KEY = /Height$|^sound/;
 
+/** A placement is immutable and belongs to one mesh, so a drag slices again only the one that moved. */
+const measurementCache = new WeakMap();
+
 /** Returns the definitions of `catalogItems` that can be measured on a scan of `bodySegment`, required ones first. */
 export function listScanDefinitions(catalogItems, bodySegment) {
   const items = catalogItems.filter((item) => item.bodyRegion === bodySegment);
@@ -37,7 +40,19 @@ export function listScanDefinitions(catalogItems, bodySegment) {
 }
 
 /** Returns the placement with its contour, and with either `valueMm` in whole millimeters or a `problem`. */
-export function measurePlacement(mesh, {points, normal}) {
+export function measurePlacement(mesh, placement) {
+  if (!measurementCache.has(placement)) {
+    measurementCache.set(placement, computeMeasurement(mesh, placement));
+  }
+  return measurementCache.get(placement);
+}
+
+/** Returns a list of measurements, each with its `key`. */
+export function measurePlacements(mesh, placementsByKey) {
+  return Object.entries(placementsByKey).map(([key, placement]) => ({key, ...measurePlacement(mesh, placement)}));
+}
+
+function computeMeasurement(mesh, {points, normal}) {
   const contour = normal ? sliceMesh(mesh, points[0], normal) : null;
   const measurement = {
     kind: normal ? 'circumference' : 'length',

@@ -9,6 +9,7 @@ import {getMeasurementColor} from './measurementColors';
 import {LABEL_HEIGHT, LABEL_WIDTH, layOutLabels, layOutMeasurement} from './overlayLayout';
 
 const FAR_SIDE_OPACITY = 0.35;
+const OUTLINE_OPACITY = 0.6;
 const UNFOCUSED_OPACITY = 0.45;
 
 /**
@@ -73,9 +74,15 @@ function MeasurementShape({layout: {measurement, handles, nearPath, farPath}, op
   };
   return (
     <>
-      <Path {...line} d={farPath} stroke={darkColors.accent} strokeWidth={1.5} opacity={opacity * FAR_SIDE_OPACITY} />
-      <Path {...line} d={nearPath} stroke={darkColors.onPrimary} strokeWidth={4.5} />
-      <Path {...line} d={nearPath} stroke={color} strokeWidth={2.5} />
+      <Path {...line} d={farPath} stroke={darkColors.onPrimary} strokeWidth={1} opacity={opacity * FAR_SIDE_OPACITY} />
+      <Path
+        {...line}
+        d={nearPath}
+        stroke={darkColors.onPrimary}
+        strokeWidth={4.5}
+        opacity={opacity * OUTLINE_OPACITY}
+      />
+      <Path {...line} d={nearPath} stroke={color} strokeWidth={3} />
       {handles.map(({x, y, isFacing}, index) => (
         <Fragment key={index}>
           {isFocused && <Circle cx={x} cy={y} r={16} fill={color} opacity={FAR_SIDE_OPACITY} />}

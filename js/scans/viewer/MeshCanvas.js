@@ -1,11 +1,12 @@
 import {Suspense, useMemo} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {darkColors} from '../../theme/tokens';
 import {useServices} from '../../utilities/ServicesContext';
 
 const CAMERA = {position: [0, 0, 1], near: -10000, far: 10000};
-const SURFACE_COLOR = '#C4DBDA';
+const SURFACE_COLOR = '#D3E8E7';
 const SKY_COLOR = '#FFFFFF';
-const GROUND_COLOR = '#3F7475';
+const GROUND_COLOR = '#2A6F72';
 /** three's DoubleSide. Importing it would load three with this module. */
 const DOUBLE_SIDE = 2;
 
@@ -26,9 +27,9 @@ export function MeshCanvas({model, projection}) {
     <View style={styles.container}>
       <Suspense>
         <Canvas orthographic flat frameloop="demand" camera={CAMERA}>
-          <hemisphereLight args={[SKY_COLOR, GROUND_COLOR, 1]} />
-          <directionalLight position={[-0.7, 0.5, 1]} intensity={2.2} />
-          <directionalLight position={[1, 0.1, -0.4]} intensity={0.7} />
+          <hemisphereLight args={[SKY_COLOR, GROUND_COLOR, 0.8]} />
+          <directionalLight position={[-0.8, 0.5, 1]} intensity={2.5} />
+          <directionalLight color={darkColors.primary} position={[1, 0.1, -0.2]} intensity={1} />
           <mesh matrix={projection.matrix} matrixAutoUpdate={false} frustumCulled={false}>
             {geometry}
             <meshPhongMaterial color={SURFACE_COLOR} shininess={18} side={DOUBLE_SIDE} />

@@ -9,6 +9,8 @@ import {computeFraming, createProjection} from './projection';
 import {useOrbitView} from './useOrbitView';
 
 const TAP_SLOP = 10;
+/** Placing a landmark with care takes longer than an ordinary tap. */
+const MAX_TAP_DURATION_MS = 5000;
 const DEFAULT_PADDING = {top: 24, bottom: 32, side: 60};
 
 /**
@@ -57,6 +59,7 @@ function InteractiveMesh({model, topPadding, focusPoint, isUpUnknown, onTap, ren
     .withTestId('mesh-tap')
     .runOnJS(true)
     .maxDistance(TAP_SLOP)
+    .maxDuration(MAX_TAP_DURATION_MS)
     .onEnd(({x, y}, isSuccessful) => isSuccessful && projection && onTap?.({x, y}, projection));
 
   function zoomToFocusPoint() {

@@ -1,10 +1,10 @@
 import startCase from 'lodash/startCase';
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {DetailFields} from '../../components';
+import {StyleSheet} from 'react-native';
+import {Row, Text} from '../../components';
 import {ExportButtons} from '../exporting/ExportButtons';
-import {toPlacements} from '../measuring/placements';
-import {useMeasurements} from '../measuring/useMeasurements';
+import {measurePlacements, toPlacements} from '../measuring/placements';
 import {formatDimensions} from '../scanLabels';
 import {MeasurementList} from './MeasurementList';
 import {MeasurementOverlay} from './MeasurementOverlay';
@@ -16,7 +16,7 @@ export function SavedScan({scan, model, labels, orderNumber}) {
   const {t} = useTranslation('scans');
   const [selectedKey, setSelectedKey] = useState(null);
   const placements = useMemo(() => toPlacements(scan.landmarks), [scan.landmarks]);
-  const {measurements} = useMeasurements(model.mesh, placements);
+  const measurements = measurePlacements(model.mesh, placements);
   const rows = measurements.map(({key, kind, valueMm, problem}) => ({
     key,
     kind,
@@ -41,12 +41,10 @@ export function SavedScan({scan, model, labels, orderNumber}) {
         )}
       />
       <Panel buttons={<ExportButtons scan={scan} mesh={model.mesh} orderNumber={orderNumber} />}>
-        <DetailFields
-          fields={[
-            {label: t('viewer.size'), value: formatDimensions(model.size)},
-            {label: t('viewer.source'), value: t(`sources.${scan.source}`)},
-          ]}
-        />
+        <Row style={styles.summary}>
+          <Text color="secondaryText">{t(`sources.${scan.source}`)}</Text>
+          <Text weight="semiBold">{formatDimensions(model.size)}</Text>
+        </Row>
         {rows.length > 0 && (
           <MeasurementList
             rows={rows}
@@ -58,3 +56,5 @@ export function SavedScan({scan, model, labels, orderNumber}) {
     </>
   );
 }
+
+const styles = StyleSheet.create({summary: {flexWrap: 'wrap', justifyContent: 'space-between', paddingHorizontal: 4}});

@@ -7,8 +7,9 @@ export const LABEL_WIDTH = 76;
 export const LABEL_HEIGHT = 26;
 const LABEL_GAP = 14;
 const LABEL_SPACING = LABEL_HEIGHT + 4;
-/** Clears the column of view buttons. */
-const RIGHT_MARGIN = 60;
+const EDGE_MARGIN = 8;
+/** The bottom right corner, which the view buttons take. */
+const BUTTON_AREA = {width: 60, height: 180};
 /** A surface seen exactly edge-on still counts as visible. */
 const MIN_FACING_COSINE = -0.15;
 
@@ -48,7 +49,8 @@ export function layOutLabels(layouts, viewport) {
     ({measurement, anchor}) => measurement.valueMm !== null && anchor.y > 0 && anchor.y < viewport.height,
   );
   for (const {measurement, anchor} of sortBy(visibleLayouts, 'anchor.y')) {
-    const left = clamp(anchor.x + LABEL_GAP, 0, viewport.width - RIGHT_MARGIN - LABEL_WIDTH);
+    const rightMargin = anchor.y > viewport.height - BUTTON_AREA.height ? BUTTON_AREA.width : EDGE_MARGIN;
+    const left = clamp(anchor.x + LABEL_GAP, EDGE_MARGIN, viewport.width - rightMargin - LABEL_WIDTH);
     const occupiedTops = labels
       .filter((label) => Math.abs(label.left - left) < LABEL_WIDTH)
       .map((label) => label.top + LABEL_SPACING);

@@ -9,6 +9,9 @@ import {
   subtractVectors,
 } from '../geometry/vector';
 
+/** Slightly from above, so that a circumference reads as a ring. */
+export const INITIAL_VIEW = {yaw: 0, pitch: 0.18, zoom: 1, panX: 0, panY: 0};
+
 const HALF_TURN_STEP_COUNT = 12;
 
 /**
@@ -23,7 +26,7 @@ export function computeFraming({samplePoints}, up) {
     const right = rotateVector(findHorizontal(up), up, (step * Math.PI) / HALF_TURN_STEP_COUNT);
     return {right, halfWidth: computeExtent(right)};
   }).reduce((best, candidate) => (candidate.halfWidth > best.halfWidth * 1.02 ? candidate : best));
-  return {...widest, up, halfHeight: computeExtent(up)};
+  return {...widest, up, halfHeight: computeExtent(rotateVector(up, widest.right, -INITIAL_VIEW.pitch))};
 }
 
 function findHorizontal(up) {

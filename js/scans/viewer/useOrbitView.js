@@ -2,8 +2,7 @@ import {useMemo, useState} from 'react';
 import {Gesture} from 'react-native-gesture-handler';
 import {clamp, useAnimatedReaction, useSharedValue, withDecay, withTiming} from 'react-native-reanimated';
 import {scheduleOnRN} from 'react-native-worklets';
-
-export const INITIAL_VIEW = {yaw: 0, pitch: 0, zoom: 1, panX: 0, panY: 0};
+import {INITIAL_VIEW} from './projection';
 
 const RADIANS_PER_POINT = 0.01;
 const SPIN_DECELERATION = 0.99;
@@ -57,7 +56,7 @@ export function useOrbitView() {
       gesture: Gesture.Simultaneous(rotation, panning, pinch),
       turnQuarter() {
         yaw.value = withTiming((Math.round(yaw.value / QUARTER_TURN) + 1) * QUARTER_TURN);
-        pitch.value = withTiming(0);
+        pitch.value = withTiming(INITIAL_VIEW.pitch);
       },
       /** Magnifies one step and brings the point at `offset` from the mesh's projected center to the middle. */
       zoomIn(offset) {
@@ -67,7 +66,8 @@ export function useOrbitView() {
         panY.value = withTiming((offset ? -offset.y : panY.value) * factor);
       },
       fitToScreen() {
-        [pitch, panX, panY].forEach((value) => value.set(withTiming(0)));
+        panX.value = withTiming(0);
+        panY.value = withTiming(0);
         zoom.value = withTiming(1);
       },
     };
