@@ -13,7 +13,6 @@ test('a device that an admin duplicates and edits reaches a clinician’s evalua
   await expect(adminPage.getByRole('textbox', {name: 'Device name'})).toHaveValue('Solid AFO copy');
   await adminPage.getByRole('textbox', {name: 'Device name'}).fill('Night splint');
   await pressButton(adminPage, 'Add required measurement');
-  await pressButton(adminPage, 'Create your own');
   await adminPage.getByRole('textbox', {name: 'Name', exact: true}).fill('Strap length');
   await adminPage.getByLabel('Usually from').fill('100');
   await adminPage.getByLabel('Usually up to').fill('600');

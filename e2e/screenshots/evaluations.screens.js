@@ -1,4 +1,5 @@
 import {chooseDevice, fillMeasurements, openPatient, pressButton, SOLID_AFO_MEASUREMENTS} from '../evaluationSteps';
+import {captureScan, openScanStep, tapMesh} from '../scanSteps';
 import {test} from '../support/screenshotFixtures';
 
 const PATIENT = {
@@ -97,4 +98,22 @@ test('evaluation of the head', async ({practice, openDevice, captureScreen}) => 
   });
   await page.getByText('Cephalic index').scrollIntoViewIfNeeded();
   await captureScreen(page, 'evaluation-measurements-head');
+});
+
+test('evaluation with a scan value that differs from a manual one', async ({practice, openDevice, captureScreen}) => {
+  test.slow();
+  const patient = await practice.createPatient(PATIENT);
+  const page = await openDevice(practice.clinician);
+  await openScanStep(page, patient, {measurements: SOLID_AFO_MEASUREMENTS});
+  await captureScan(page);
+  await page.getByRole('radio', {name: /^Calf circumference/}).click();
+  await tapMesh(page, {x: 0.4, y: 0.46});
+  await pressButton(page, 'Accept scan');
+  await page.getByRole('button', {name: 'Save measurements'}).waitFor();
+  await captureScreen(page, 'evaluation-scan-conflict');
+
+  await pressButton(page, 'Save measurements');
+  await page.getByText('1 measurement saved from the scan').waitFor();
+  await pressButton(page, 'Back');
+  await captureScreen(page, 'evaluation-measurement-from-scan');
 });

@@ -32,9 +32,14 @@ export function needsSide(devices) {
   return devices.length === 0 || devices.some((device) => hasSides(device.bodyRegion));
 }
 
+/** A side of 'na' stops being valid when an admin moves a device to a limb. */
+function isSideMissing(side, devices) {
+  return side === null || (side === 'na' && needsSide(devices));
+}
+
 /** Returns the step at which to resume a draft: the first one that lacks something. */
 export function getResumeStep({side, measurements}, devices) {
-  if (devices.length === 0 || side === null) {
+  if (devices.length === 0 || isSideMissing(side, devices)) {
     return 'diagnosis';
   }
   return devices.some((device) => findMeasurementProblems(device, side, measurements).length > 0)
@@ -98,7 +103,7 @@ export function findStepErrors(values, devices) {
   return {
     patient: weightError ? {weightText: weightError} : {},
     diagnosis: {
-      ...(values.side === null && {side: 'sideRequired'}),
+      ...(isSideMissing(values.side, devices) && {side: 'sideRequired'}),
       ...(devices.length === 0 && {catalogItemIds: 'deviceRequired'}),
     },
     measurements: Object.fromEntries(measurementErrors),

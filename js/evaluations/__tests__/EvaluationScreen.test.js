@@ -129,6 +129,23 @@ describe('diagnosis step', () => {
     expect((await findLastPayload(view)).side).toBe('na');
   });
 
+  test('removes a diagnosis', async () => {
+    const view = await renderEvaluation(createEvaluation(), {params: {step: 'diagnosis'}});
+
+    await press('Remove M21.371');
+    await press('Next: Measurements');
+
+    expect((await findLastPayload(view)).diagnoses).toEqual([]);
+  });
+
+  test('requires a side again after a midline device is moved to a limb', async () => {
+    await renderEvaluation(createEvaluation({side: 'na'}), {params: {step: 'notes'}});
+
+    await press('Finish evaluation');
+
+    expect(await screen.findByText('Choose the side.')).toBeOnTheScreen();
+  });
+
   test('warns when a diagnosis names the other side', async () => {
     await renderEvaluation(createEvaluation(), {params: {step: 'diagnosis'}});
 

@@ -9,8 +9,9 @@ import {listMeasurementSides} from '../../catalog/bodyRegions';
  * @returns {{bodyRegion: string, sides: string[], definitions: object[]}[]} Each definition has `isRequired`.
  */
 export function createMeasurementGroups(devices, side) {
+  const measurableDevices = devices.filter((device) => listMeasurementSides(device.bodyRegion, side).length > 0);
   const listDefinitions = (listName, isRequired) =>
-    devices.flatMap((device) =>
+    measurableDevices.flatMap((device) =>
       device[listName].map((definition) => ({...definition, isRequired, bodyRegion: device.bodyRegion})),
     );
   const definitions = uniqBy(
