@@ -9,6 +9,7 @@ import {
   pressDialogButton,
   waitForServerRecord,
 } from './orderSteps';
+import {TAPERED_LIMB_FILE, chooseScanFile} from './scanSteps';
 import {confirmDateTime} from './support/deviceActions';
 import {expect, test} from './support/fixtures';
 
@@ -120,6 +121,25 @@ test('workflow: a flagged problem heads the list of the clinician', async ({prac
 
   const page = await openDevice(practice.clinician);
   await expect(page.getByRole('button', {name: /Solid AFO/}).first()).toContainText('Rescan needed');
+});
+
+test('workflow: a further scan reaches the lab and leaves the snapshot unchanged', async ({
+  practice,
+  lab,
+  openDevice,
+}) => {
+  const order = await practice.createOrder({status: 'on_hold', lab});
+  const page = await openDevice(practice.clinician);
+  await openOrder(page, order);
+
+  await chooseMenuItem(page, 'Add a scan');
+  await chooseScanFile(page, TAPERED_LIMB_FILE);
+  await pressButton(page, 'Import in meters');
+  await pressButton(page, 'Accept scan');
+  await pressButton(page, 'Send');
+
+  const scan = await waitForServerRecord(lab.technician, 'scan', {uploadState: 'done'});
+  await expectServerRecord(lab.technician, 'order', order.id, {additionalScanIds: [scan.id], snapshot: order.snapshot});
 });
 
 test('workflow: one account takes a workshop order to delivered', async ({practice, openDevice}) => {
