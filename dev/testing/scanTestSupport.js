@@ -2,9 +2,9 @@ import {act, fireEvent, screen} from '@testing-library/react-native';
 import {State} from 'react-native-gesture-handler';
 import {fireGestureHandler, getByGestureTestId} from 'react-native-gesture-handler/jest-utils';
 
-/** The preview shows a 400 mm tube at about one point per millimeter, with its middle at `VIEWPORT_CENTER`. */
-const VIEWPORT = {width: 400, height: 492};
-const VIEWPORT_CENTER = {x: 200, y: 260};
+/** The preview shows a 400 mm tube at one point per millimeter of its length, with its middle at `VIEWPORT_CENTER`. */
+const VIEWPORT = {width: 400, height: 510};
+const VIEWPORT_CENTER = {x: 200, y: 269};
 
 /** Stands in for the canvas, since Jest has no WebGL. */
 export const EmptyCanvas = () => null;

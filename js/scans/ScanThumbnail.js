@@ -39,19 +39,26 @@ export function ScanPicture({scan, style}) {
     const framing = model && computeFraming(model, model.upDirections[0]);
     return framing && viewport && createProjection({model, framing, view: INITIAL_VIEW, viewport, padding: PADDING});
   }, [model, viewport]);
-  const placeholder = <Icon name="cube-scan" size={44} color={darkColors.primary} />;
   return (
     <View
       aria-hidden
       style={[styles.picture, style]}
       onLayout={({nativeEvent: {layout}}) => layout.width > 0 && setViewport(layout)}>
       <Backdrop />
-      <ErrorBoundary fallback={() => <View>{placeholder}</View>}>
-        {projection ? <MeshCanvas model={model} projection={projection} /> : <View>{placeholder}</View>}
+      <ErrorBoundary fallback={renderIcon}>
+        {projection ? <MeshCanvas model={model} projection={projection} /> : renderIcon()}
       </ErrorBoundary>
       <View style={styles.badge}>
         <Icon name="rotate-3d" size={16} color={darkColors.text} />
       </View>
+    </View>
+  );
+}
+
+function renderIcon() {
+  return (
+    <View>
+      <Icon name="cube-scan" size={44} color={darkColors.primary} />
     </View>
   );
 }

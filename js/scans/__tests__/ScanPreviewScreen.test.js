@@ -43,7 +43,7 @@ test('measures the next required length between two taps', async () => {
   await tapMesh({up: 120});
   await tapMesh({up: -130});
 
-  expect(await findRow(/^Foot length, 25\d mm$/)).toBeTruthy();
+  expect(await findRow('Foot length, 250 mm')).toBeTruthy();
 });
 
 test('ignores a tap beside the mesh', async () => {

@@ -1,4 +1,3 @@
-/* eslint-disable no-bitwise */
 import {computeBounds} from './mesh';
 
 /** Grid cell size as a fraction of the mesh's longest side: above float32 rounding, far below any scanner's detail. */

@@ -24,25 +24,32 @@ const DEFAULT_PADDING = {top: 24, bottom: 32, side: 60};
  * @param {boolean} props.isUpUnknown offers the button that stands an imported mesh upright
  */
 export function MeshViewport(props) {
-  const {t} = useTranslation('scans');
   return (
     <View style={styles.container}>
       <Backdrop />
-      <ErrorBoundary
-        fallback={({reset}) => (
-          <EmptyState
-            icon="cube-off-outline"
-            tone="warning"
-            title={t('viewport.failedTitle')}
-            message={t('viewport.failedMessage')}
-            actionLabel={t('common:actions.retry')}
-            actionVariant="secondary"
-            onAction={reset}
-          />
-        )}>
+      <ErrorBoundary fallback={renderFailure}>
         <InteractiveMesh {...props} />
       </ErrorBoundary>
     </View>
+  );
+}
+
+function renderFailure({reset}) {
+  return <DrawingFailure onRetry={reset} />;
+}
+
+function DrawingFailure({onRetry}) {
+  const {t} = useTranslation('scans');
+  return (
+    <EmptyState
+      icon="cube-off-outline"
+      tone="warning"
+      title={t('viewport.failedTitle')}
+      message={t('viewport.failedMessage')}
+      actionLabel={t('common:actions.retry')}
+      actionVariant="secondary"
+      onAction={onRetry}
+    />
   );
 }
 
