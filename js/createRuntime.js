@@ -55,6 +55,8 @@ export async function createRuntime(services) {
 
   await session.restoreSession();
   await sync.fileCache.removeAbandonedFiles();
+  // Exports and shared copies hold patient data outside the encrypted database.
+  await services.files.removeTemporaryFiles();
   store.dispatch(updateSyncState({isFirstSync: !(await readFeedPosition(database)).isComplete}));
 
   /** Syncs whenever the session has an active membership. Returns the function that stops it. */

@@ -6,6 +6,7 @@ import {EDITABLE_TYPES} from './recordOperations';
 /** Each check yields one sentence for each broken promise. `feeds` holds each clinic's records by type and id. */
 
 const LAB_RECORD_TYPES = ['clinic', 'member', 'order', 'orderEvent', 'comment', 'scan', 'attachment'];
+const TYPES_CREATED_WITHOUT_SAVE = ['catalogItem', 'delivery'];
 const VERSIONED_MUTATION_PATTERN = /^(save|delete|restore)/;
 
 const describeEntry = ({device, mutation}) =>
@@ -51,8 +52,7 @@ function* checkSaves({feeds, appliedEntriesByRecordId}) {
           .map(({mutation}) => mutation)
           .filter((item) => VERSIONED_MUTATION_PATTERN.test(item.type));
         const expectedTokens = mutations.flatMap(({payload}) => getTokens(payload[textField] ?? '').slice(-1));
-        // An order command, and not a save, creates a delivery.
-        const expectedVersion = mutations.length + (type === 'delivery' ? 1 : 0);
+        const expectedVersion = mutations.length + (TYPES_CREATED_WITHOUT_SAVE.includes(type) ? 1 : 0);
         if (
           record.version !== expectedVersion ||
           !isEqual(getTokens(record[textField]).sort(), expectedTokens.sort())

@@ -5,6 +5,7 @@ import {getPrivateMarker} from './History';
 
 /** Each operation does what a user could do from the copies on the device, and nothing if no record suits it. */
 
+// The shortest limit of a text field is 100.
 const MAX_TEXT_LENGTH = 90;
 const PDF_CONTENT = '%PDF-1.4\n%%EOF\n';
 
@@ -33,6 +34,18 @@ export const EDITABLE_TYPES = {
     textField: 'note',
     otherFields: ['scheduledAt', 'locationType', 'recipient'],
     condition: "state = 'scheduled'",
+  },
+  catalogItem: {
+    textField: 'name',
+    otherFields: [
+      'category',
+      'bodyRegion',
+      'leadTimeDays',
+      'measurementTemplate',
+      'optionalMeasurements',
+      'options',
+      'billingCodes',
+    ],
   },
   preset: {textField: 'name', otherFields: ['catalogItemId', 'options']},
   fabricator: {textField: 'name', otherFields: ['kind']},

@@ -3,6 +3,7 @@ import {bytesToHex} from '@noble/hashes/utils';
 import {fromByteArray} from 'base64-js';
 
 const PATH_PREFIX = '/files/';
+const TEMPORARY_PREFIX = `${PATH_PREFIX}temporary/`;
 const MIMES_BY_EXTENSION = {jpg: 'image/jpeg', jpeg: 'image/jpeg', png: 'image/png', pdf: 'application/pdf'};
 
 /** Returns a files service that keeps each file in storage, a Map-like object, under its path. */
@@ -19,6 +20,11 @@ export function createFakeFiles(storage) {
     return bytes;
   }
 
+  async function removeFilesUnder(prefix) {
+    const paths = [...(await storage.keys())].filter((key) => key.startsWith(prefix));
+    await Promise.all(paths.map((path) => storage.delete(path)));
+  }
+
   return {
     writeFile,
     readBytes,
@@ -28,9 +34,11 @@ export function createFakeFiles(storage) {
     getByteCount: async (path) => (await readBytes(path)).length,
     hashFile: async (path) => bytesToHex(sha256(await readBytes(path))),
     removeFile: async (path) => storage.delete(path),
+    removeTemporaryFiles: () => removeFilesUnder(TEMPORARY_PREFIX),
+    removeAllFiles: () => removeFilesUnder(PATH_PREFIX),
 
     async writeTemporaryFile(fileName, content) {
-      const path = `${PATH_PREFIX}temporary/${fileName}`;
+      const path = `${TEMPORARY_PREFIX}${fileName}`;
       await writeFile(path, content);
       return path;
     },
@@ -38,11 +46,6 @@ export function createFakeFiles(storage) {
     async getUri(path) {
       const mime = MIMES_BY_EXTENSION[path.split('.').pop().toLowerCase()] ?? 'application/octet-stream';
       return `data:${mime};base64,${fromByteArray(await readBytes(path))}`;
-    },
-
-    async removeAllFiles() {
-      const paths = [...(await storage.keys())].filter((key) => key.startsWith(PATH_PREFIX));
-      await Promise.all(paths.map((path) => storage.delete(path)));
     },
 
     async uploadFile({url, headers, fields, path, signal, onProgress}) {

@@ -5,6 +5,8 @@ import {v4 as createUuid} from 'uuid';
 import {createProtectedDirectory, removePath} from './directories';
 
 const STORAGE_DIRECTORY = `${RNFS.DocumentDirectoryPath}/files`;
+// Under the caches directory, because Android shares files from there only.
+const TEMPORARY_DIRECTORY = `${RNFS.CachesDirectoryPath}/temporary`;
 // The time that a transfer may go without moving a byte.
 const TRANSFER_TIMEOUT_MS = 60_000;
 const PROGRESS_INTERVAL_MS = 200;
@@ -13,6 +15,13 @@ function writeFile(path, content) {
   return typeof content === 'string'
     ? RNFS.writeFile(path, content, 'utf8')
     : RNFS.writeFile(path, fromByteArray(content), 'base64');
+}
+
+/** Returns an unused path whose last segment is fileName, which the receiver of a shared file sees. */
+async function createTemporaryPath(fileName) {
+  const directory = `${TEMPORARY_DIRECTORY}/${createUuid()}`;
+  await RNFS.mkdir(directory);
+  return `${directory}/${fileName}`;
 }
 
 async function awaitTransfer(task, signal) {
@@ -33,18 +42,18 @@ export const files = {
   },
 
   async writeTemporaryFile(fileName, content) {
-    const path = `${RNFS.TemporaryDirectoryPath.replace(/\/$/, '')}/${fileName}`;
+    const path = await createTemporaryPath(fileName);
     await writeFile(path, content);
     return path;
   },
 
-  /** Returns a copy named exactly fileName, in the caches directory: Android shares files from there only. */
   async copyToTemporaryFile(sourcePath, fileName) {
-    const directory = `${RNFS.CachesDirectoryPath}/${createUuid()}`;
-    await RNFS.mkdir(directory);
-    await RNFS.copyFile(sourcePath, `${directory}/${fileName}`);
-    return `${directory}/${fileName}`;
+    const path = await createTemporaryPath(fileName);
+    await RNFS.copyFile(sourcePath, path);
+    return path;
   },
+
+  removeTemporaryFiles: () => removePath(TEMPORARY_DIRECTORY),
 
   async copyFile(sourcePath, path) {
     await removePath(path);

@@ -140,3 +140,11 @@ test('keeps a file without a record across a restart only while a draft names it
 
   expect(await device.query('SELECT record_id FROM local_files')).toEqual([{recordId: draftId}]);
 });
+
+test('removes temporary files at launch', async () => {
+  const path = await device.services.files.writeTemporaryFile('patients.csv', 'Álvarez');
+
+  await device.restart();
+
+  await expect(device.services.files.readText(path)).rejects.toThrow('no file');
+});

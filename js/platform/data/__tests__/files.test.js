@@ -9,6 +9,7 @@ jest.mock('react-native-fs', () => ({
   CachesDirectoryPath: '/Caches',
   exists: async () => true,
   readDir: async (directory) => [{path: require('path').join(directory, 'entry')}],
+  mkdir: jest.fn(),
   unlink: jest.fn(),
   writeFile: jest.fn(),
 }));
@@ -37,7 +38,11 @@ function startUpload(signal = new AbortController().signal) {
 test('writes bytes as base64', async () => {
   await files.writeTemporaryFile('mesh.stl', new Uint8Array([0, 255, 16]));
 
-  expect(RNFS.writeFile).toHaveBeenCalledWith('/tmp/mesh.stl', 'AP8Q', 'base64');
+  expect(RNFS.writeFile).toHaveBeenCalledWith(
+    expect.stringMatching(/^\/Caches\/temporary\/.+\/mesh\.stl$/),
+    'AP8Q',
+    'base64',
+  );
 });
 
 test('sends the id before the file', async () => {
