@@ -68,6 +68,18 @@ func TestStreamReplaysPushEventsAfterLastEventID(t *testing.T) {
 	assert.Equal(t, expected, actual)
 }
 
+func TestDeviceThatMissedItsFirstPushEventResumesFromTheOpeningEvent(t *testing.T) {
+	f := createFixture(t)
+	enablePush(t, f.Lab)
+	stream := f.Lab.OpenEventStream(t, "")
+	f.SubmitOrder(t, nil)
+	expected := stream.WaitForEvent(t, "push")
+
+	actual := f.Lab.OpenEventStream(t, stream.OpeningEventID).WaitForEvent(t, "push")
+
+	assert.Equal(t, expected, actual)
+}
+
 func TestRemovingAMemberEndsTheirStream(t *testing.T) {
 	f := createFixture(t)
 	clinician := f.AddMember(t, model.RoleClinician)

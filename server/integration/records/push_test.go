@@ -237,9 +237,23 @@ func TestRecordAccessWritesOnlyAnAuditEvent(t *testing.T) {
 	assert.Empty(t, f.Practice.PullPage(t, f.Practice.Cursor).Changes)
 }
 
+func TestLabActionsOnAPracticesRecordsReachThePracticesLog(t *testing.T) {
+	f := createFixture(t)
+	scanID := f.CreateUploadedScan(t)
+	orderID := f.SubmitOrder(t, object{"scanIds": []uuid.UUID{scanID}})
+
+	f.Lab.Apply(t, "advanceOrder", orderID, nil)
+	f.Lab.Apply(t, "recordAccess", orderID, object{"action": "print", "recordType": "order"})
+	downloadScan(t, f.Lab, scanID).RequireStatus(t, http.StatusOK)
+
+	assert.Equal(t, []string{"saveOrder", "submitOrder", "advanceOrder", "print"}, listAuditActions(t, f, orderID))
+	assert.Equal(t, []string{"saveScan", "upload", "download"}, listAuditActions(t, f, scanID))
+}
+
+// listAuditActions reads the practice's log.
 func listAuditActions(t *testing.T, f *recordtest.Fixture, recordID uuid.UUID) (actions []string) {
 	t.Helper()
-	query := f.Server.DB.Table("audit_events").Where("record_id = ?", recordID).Order("id")
+	query := f.Server.DB.Table("audit_events").Where("clinic_id = ? AND record_id = ?", f.Practice.ClinicID, recordID).Order("id")
 	require.NoError(t, query.Pluck("action", &actions).Error)
 	return actions
 }

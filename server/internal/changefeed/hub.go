@@ -73,10 +73,9 @@ func (h *hub) dispatch(committed notice) {
 	if clinicTopic == nil {
 		return
 	}
-	hasChange := committed.Sequence > clinicTopic.lastSequence
 	clinicTopic.lastSequence = max(clinicTopic.lastSequence, committed.Sequence)
 	for subscription := range clinicTopic.subscriptions {
-		if hasChange {
+		if committed.Sequence > 0 {
 			sendSignal(subscription.Changes)
 		}
 		if committed.HasMemberEvent {

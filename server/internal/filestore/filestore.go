@@ -113,7 +113,7 @@ func (store *Store) getPath(key uuid.UUID, suffix string) string {
 }
 
 func (store *Store) writeEncrypted(path string, write func(plaintext io.Writer) error) (err error) {
-	file, err := os.OpenFile(path, os.O_WRONLY|os.O_CREATE|os.O_EXCL, 0o600) //nolint:gosec // The name is generated.
+	file, err := os.OpenFile(path, os.O_WRONLY|os.O_CREATE|os.O_EXCL, 0o600)
 	if err != nil {
 		return err
 	}
@@ -132,7 +132,7 @@ func (store *Store) writeEncrypted(path string, write func(plaintext io.Writer) 
 }
 
 func syncDirectory(path string) error {
-	directory, err := os.Open(path) //nolint:gosec // The path is the configured file directory.
+	directory, err := os.Open(path)
 	if err != nil {
 		return err
 	}

@@ -58,7 +58,8 @@ func (s *Service) OpenDownload(ctx context.Context, actor model.Actor, kind Kind
 	if record.FileKey == nil {
 		return Download{}, model.Errorf(model.CodeNotFound, "the file of %s %s is not uploaded", kind.recordType, id)
 	}
-	if err := audit.Record(db, s.newAuditEvent(actor, audit.ActionDownload, kind, id)); err != nil {
+	event := recordstore.AuditEvent{Event: s.newAuditEvent(actor, audit.ActionDownload, kind, id), OwnerID: record.clinicID}
+	if err := recordstore.RecordAuditEvents(db, event); err != nil {
 		return Download{}, err
 	}
 	content, err := s.Files.Open(*record.FileKey)

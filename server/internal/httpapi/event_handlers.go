@@ -50,17 +50,21 @@ func (s *server) streamEvents(stream *sse.Stream, actor model.Actor) error {
 	memberCheck := time.NewTicker(memberCheckInterval)
 	defer memberCheck.Stop()
 
-	feedEvent := sse.Event{Name: "feed", Data: "{}"}
-	if err := stream.Event(feedEvent); err != nil {
+	// The first event carries the push cursor, so that a device can resume before it has ever received a push event.
+	pushCursor, err := s.Notifications.ResolveCursor(ctx, actor.MemberID, stream.LastEventID())
+	if err != nil {
 		return err
 	}
-	pushCursor, err := s.sendPushEvents(ctx, stream, actor, stream.LastEventID())
+	if err := stream.Event(sse.Event{ID: pushCursor, Name: "feed", Data: "{}"}); err != nil {
+		return err
+	}
+	pushCursor, err = s.sendPushEvents(ctx, stream, actor, pushCursor)
 	for err == nil {
 		select {
 		case <-ctx.Done():
 			return nil
 		case <-subscription.Changes:
-			err = stream.Event(feedEvent)
+			err = stream.Event(sse.Event{Name: "feed", Data: "{}"})
 		case <-subscription.MemberEvents:
 			pushCursor, err = s.sendPushEvents(ctx, stream, actor, pushCursor)
 		case <-memberCheck.C:

@@ -32,7 +32,7 @@ func loadContract() (contract, error) {
 	}
 	schemas := document.Components.Schemas
 	return contract{
-		maxMutationCount:   int(*schemas["PushRequest"].Value.Properties["mutations"].Value.MaxItems), //nolint:gosec // 1000.
+		maxMutationCount:   int(*schemas["PushRequest"].Value.Properties["mutations"].Value.MaxItems),
 		payloadSchemaNames: schemas["MutationType"].Value.Extensions["x-payload-schemas"].(map[string]any),
 	}, nil
 }

@@ -86,8 +86,8 @@ func applyMutations(store *recordstore.Store, batch []decodedMutation) (payload.
 		return response, err
 	}
 	var (
-		newResults  []mutationResult
-		auditEvents []audit.Event
+		newResults   []mutationResult
+		appliedItems []decodedMutation
 	)
 	for _, item := range batch {
 		result, isReplay := results[item.ID]
@@ -107,13 +107,13 @@ func applyMutations(store *recordstore.Store, batch []decodedMutation) (payload.
 		}
 		response.AppliedIds = append(response.AppliedIds, item.ID)
 		if !isReplay {
-			auditEvents = append(auditEvents, newAuditEvent(store, item))
+			appliedItems = append(appliedItems, item)
 		}
 	}
 	if err := storeResults(store.Tx.DB, store.Actor.ClinicID, newResults); err != nil {
 		return response, err
 	}
-	return response, audit.Record(store.Tx.DB, auditEvents...)
+	return response, auditMutations(store, appliedItems)
 }
 
 // applyMutation turns a rule's coded error into a rejection. Any other error aborts the batch.
@@ -150,13 +150,20 @@ func newRejection(mutationID uuid.UUID, refusal *model.Error) *payload.Rejection
 	}
 }
 
-func newAuditEvent(store *recordstore.Store, item decodedMutation) audit.Event {
-	event := audit.Event{
-		Actor: store.Actor, At: store.Now.Time,
-		Action: string(item.Type), RecordType: string(handlers[item.Type].recordType), RecordID: item.RecordID,
+func auditMutations(store *recordstore.Store, items []decodedMutation) error {
+	events := make([]recordstore.AuditEvent, len(items))
+	for index, item := range items {
+		action, recordType := string(item.Type), handlers[item.Type].recordType
+		if access, isAccess := item.input.(payload.AccessInput); isAccess {
+			action, recordType = string(access.Action), changefeed.RecordType(access.RecordType)
+		}
+		ownerID, err := store.GetOwnerID(recordType, item.RecordID)
+		if err != nil {
+			return err
+		}
+		events[index] = recordstore.AuditEvent{OwnerID: ownerID, Event: audit.Event{
+			Actor: store.Actor, Action: action, RecordType: string(recordType), RecordID: item.RecordID, At: store.Now.Time,
+		}}
 	}
-	if access, isAccess := item.input.(payload.AccessInput); isAccess {
-		event.Action, event.RecordType = string(access.Action), string(access.RecordType)
-	}
-	return event
+	return recordstore.RecordAuditEvents(store.Tx.DB, events...)
 }

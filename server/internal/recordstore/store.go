@@ -35,7 +35,7 @@ type Store struct {
 	Attachments  *Table[model.Attachment]
 	Deliveries   *Table[model.Delivery]
 
-	tables       []interface{ flush() error }
+	tables       map[changefeed.RecordType]anyTable
 	prefetchIDs  []uuid.UUID
 	clinics      map[uuid.UUID]model.Clinic
 	labLinks     []model.LabLink
@@ -46,7 +46,8 @@ type Store struct {
 // New returns an empty Store. prefetchIDs are the ids, of any record type, that the caller expects to read.
 func New(tx *changefeed.Transaction, actor model.Actor, now time.Time, prefetchIDs []uuid.UUID) *Store {
 	store := &Store{
-		Tx: tx, Actor: actor, Now: api.NewInstant(now), prefetchIDs: prefetchIDs, clinics: map[uuid.UUID]model.Clinic{},
+		Tx: tx, Actor: actor, Now: api.NewInstant(now), prefetchIDs: prefetchIDs,
+		tables: map[changefeed.RecordType]anyTable{}, clinics: map[uuid.UUID]model.Clinic{},
 	}
 	store.CatalogItems = newTable[model.CatalogItem](store, changefeed.TypeCatalogItem)
 	store.Presets = newTable[model.Preset](store, changefeed.TypePreset)

@@ -16,6 +16,12 @@ type entity interface {
 	GetRecord() model.Record
 }
 
+// anyTable is what a Store needs of its tables whatever their entity.
+type anyTable interface {
+	getOwnerID(id uuid.UUID) (uuid.UUID, error)
+	flush() error
+}
+
 type cachedRow[Entity entity] struct {
 	value Entity
 	// isPresent is false for a row that never existed or was deleted. isStored is its state in the database.
@@ -40,7 +46,7 @@ func newTable[Entity entity](store *Store, recordType changefeed.RecordType) *Ta
 		getPayload: func(value Entity) any { return value },
 		rows:       map[uuid.UUID]*cachedRow[Entity]{},
 	}
-	store.tables = append(store.tables, table)
+	store.tables[recordType] = table
 	return table
 }
 
@@ -123,6 +129,15 @@ func (table *Table[Entity]) getIf(id uuid.UUID, isVisible func(Entity) bool) (En
 		return zero, NewNotFoundError(table.recordType, id)
 	}
 	return row.value, nil
+}
+
+// getOwnerID returns uuid.Nil for an unknown id.
+func (table *Table[Entity]) getOwnerID(id uuid.UUID) (uuid.UUID, error) {
+	row, err := table.loadRow(id)
+	if err != nil {
+		return uuid.Nil, err
+	}
+	return row.value.GetRecord().ClinicID, nil
 }
 
 // loadRow reads all of the store's prefetch ids on the table's first use, so that a batch needs one query per table.

@@ -20,6 +20,9 @@ type Event struct {
 
 // EventStream is an open GET /events.
 type EventStream struct {
+	// OpeningEventID is the id of the feed event that opened the stream.
+	OpeningEventID string
+
 	events chan Event
 }
 
@@ -35,7 +38,7 @@ func (d *Device) OpenEventStream(t testing.TB, lastEventID string) *EventStream 
 
 	stream := &EventStream{events: make(chan Event, 1024)}
 	go stream.readEvents(response.Body)
-	stream.WaitForEvent(t, "feed")
+	stream.OpeningEventID = stream.WaitForEvent(t, "feed").ID
 	return stream
 }
 

@@ -10,7 +10,7 @@ import (
 
 // Of returns elements as a one-dimensional array.
 func Of[Element any](elements []Element) pgtype.Array[Element] {
-	dimensions := []pgtype.ArrayDimension{{Length: int32(len(elements)), LowerBound: 1}} //nolint:gosec // Far below 2^31.
+	dimensions := []pgtype.ArrayDimension{{Length: int32(len(elements)), LowerBound: 1}}
 	return pgtype.Array[Element]{Elements: elements, Dims: dimensions, Valid: true}
 }
 
