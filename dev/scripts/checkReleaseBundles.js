@@ -7,7 +7,12 @@ const {ROOT_DIRECTORY} = require('./stack/settings');
 
 const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'build/release');
 const HERMESC_DIRECTORIES = {linux: 'linux64-bin', darwin: 'osx-bin'};
-const HERMESC_PATH = path.join(ROOT_DIRECTORY, 'node_modules/hermes-compiler/hermesc', HERMESC_DIRECTORIES[process.platform], 'hermesc');
+const HERMESC_PATH = path.join(
+  ROOT_DIRECTORY,
+  'node_modules/hermes-compiler/hermesc',
+  HERMESC_DIRECTORIES[process.platform],
+  'hermesc',
+);
 const DEVELOPMENT_DIRECTORIES = ['dev', 'e2e', 'web', 'node_modules/react-native-web', 'node_modules/sql.js'];
 
 function buildBundle(platform) {
@@ -22,7 +27,9 @@ function buildBundle(platform) {
 
 function compileBytecode(bundlePath) {
   const bytecodePath = bundlePath.replace(/\.js$/, '.hbc');
-  execFileSync(HERMESC_PATH, ['-emit-binary', '-O', '-w', '-output-source-map', '-out', bytecodePath, bundlePath], {stdio: 'inherit'});
+  execFileSync(HERMESC_PATH, ['-emit-binary', '-O', '-w', '-output-source-map', '-out', bytecodePath, bundlePath], {
+    stdio: 'inherit',
+  });
   return bytecodePath;
 }
 
@@ -50,7 +57,9 @@ function checkPlatform(platform) {
     throw new Error(`The ${platform} release bundle contains development code: ${developmentModulePaths.join(', ')}`);
   }
   const bytecodePath = compileBytecode(bundlePath);
-  console.log(`${platform}: ${modulePaths.length} modules, ${formatFileSize(bundlePath)} of JavaScript, ${formatFileSize(bytecodePath)} of Hermes bytecode`);
+  console.log(
+    `${platform}: ${modulePaths.length} modules, ${formatFileSize(bundlePath)} of JavaScript, ${formatFileSize(bytecodePath)} of Hermes bytecode`,
+  );
 }
 
 fs.mkdirSync(OUTPUT_DIRECTORY, {recursive: true});

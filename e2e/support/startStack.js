@@ -51,6 +51,9 @@ export default async function startStack() {
     fs.rmSync(fileDirectory, {recursive: true});
   }
 
+  // Playwright runs the teardown on SIGINT only.
+  process.once('SIGTERM', () => stopStack().finally(() => process.exit(1)));
+
   try {
     await Promise.all(services.map((service) => service.waitUntilReady()));
   } catch (error) {

@@ -34,6 +34,7 @@ class ServiceProcess {
     this.exited = once(this.#child, 'exit').then(() => {
       this.#hasExited = true;
     });
+    process.once('exit', () => this.#interrupt());
   }
 
   async waitUntilReady() {
@@ -46,10 +47,14 @@ class ServiceProcess {
   }
 
   async stop() {
+    this.#interrupt();
+    await this.exited;
+  }
+
+  #interrupt() {
     if (!this.#hasExited) {
       process.kill(-this.#child.pid, 'SIGINT');
     }
-    await this.exited;
   }
 }
 
