@@ -19,8 +19,13 @@ module.exports = defineConfig({
     screenshot: 'only-on-failure',
     launchOptions: {
       executablePath: findChromium(),
-      // Software WebGL for the scan viewer.
-      args: ['--use-angle=swiftshader', '--enable-unsafe-swiftshader'],
+      // Software WebGL for the scan viewer only: painting pages through it is several times slower.
+      args: [
+        '--use-angle=swiftshader',
+        '--enable-unsafe-swiftshader',
+        '--disable-gpu-compositing',
+        '--disable-gpu-rasterization',
+      ],
     },
   },
 });

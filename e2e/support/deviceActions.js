@@ -23,8 +23,6 @@ export async function setOffline(page, isOffline) {
   const context = page.context();
   if (isOffline) {
     await context.route(isAppFile, fulfillFromPreview);
-  } else {
-    await context.unroute(isAppFile, fulfillFromPreview);
   }
   await context.setOffline(isOffline);
 }

@@ -22,6 +22,11 @@ function collectErrors(page, errors) {
   });
 }
 
+async function closeContext(context) {
+  await context.unrouteAll({behavior: 'ignoreErrors'});
+  await context.close();
+}
+
 export const test = baseTest.extend({
   /** Creates further users and clinics through the API. */
   api: async ({}, use) => {
@@ -72,7 +77,7 @@ export const test = baseTest.extend({
       return page;
     });
 
-    await Promise.all(contexts.map((context) => context.close()));
+    await Promise.all(contexts.map(closeContext));
     expect(errors, 'console errors').toEqual([]);
   },
 });

@@ -17,7 +17,8 @@ export function AppLockGate({children}) {
 
   return (
     <View style={styles.fill}>
-      <View aria-hidden={isLockShown} style={styles.fill}>
+      {/* A collapsable view would be created on each lock, which re-attaches the whole native tree. */}
+      <View collapsable={false} aria-hidden={isLockShown} style={styles.fill}>
         {children}
       </View>
       {(isLockShown || isCoverShown) && (

@@ -2,7 +2,8 @@ const which = require('which');
 const {isPortOpen} = require('./ports');
 const {runMaintenanceQuery} = require('./postgres');
 
-const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
+/** In order of preference. The headless shell needs much less CPU time than a full browser. */
+const CHROMIUM_COMMANDS = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'];
 const DEFAULT_REDIS_PORT = 6379;
 
 function findCommand(command) {

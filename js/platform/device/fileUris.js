@@ -8,7 +8,10 @@ export function toFilePath(fileUri) {
   return decodeURIComponent(fileUri.slice(FILE_SCHEME.length));
 }
 
-/** Returns name as a single path segment. Names come from users and from other apps. */
+/**
+ * Returns name as a single path segment. Names come from users and from other apps. react-native-fs parses a path as a
+ * URI on Android, so #, ? and % are replaced too.
+ */
 export function sanitizeFileName(name) {
-  return name.replace(/[/\\:]|^\.+/g, '_');
+  return name.replace(/[/\\:#?%]|^\.+/g, '_');
 }

@@ -10,6 +10,7 @@ test('toFilePath reverses toFileUri', () => {
 
 test.each([
   ['../../database.sqlite', '__.._database.sqlite'],
+  ['Rx #12 100%?.pdf', 'Rx _12 100__.pdf'],
   ['WHO / WHFO.pdf', 'WHO _ WHFO.pdf'],
   ['NO-2027-00042-left.stl', 'NO-2027-00042-left.stl'],
 ])('sanitizeFileName turns %s into one path segment', (name, expected) => {
