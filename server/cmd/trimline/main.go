@@ -11,6 +11,7 @@ import (
 	"syscall"
 	"time"
 
+	"github.com/redis/go-redis/v9"
 	"gorm.io/gorm"
 
 	"trimline/server/internal/app"
@@ -60,7 +61,7 @@ func serve(ctx context.Context) error {
 		return err
 	}
 	adapters := app.Adapters{Logger: app.NewLogger(os.Stdout, settings.LogLevel), Now: time.Now}
-	slog.SetDefault(adapters.Logger)
+	redis.SetLogger(redisLogger{adapters.Logger})
 	if adapters.Mailer, err = mail.NewSMTPSender(settings.SMTP); err != nil {
 		return err
 	}
@@ -77,6 +78,15 @@ func serve(ctx context.Context) error {
 		}
 	}
 	return app.Run(ctx, settings, adapters)
+}
+
+// redisLogger sends go-redis's messages, which are plain text on standard error by default, to the structured log.
+type redisLogger struct {
+	logger *slog.Logger
+}
+
+func (l redisLogger) Printf(ctx context.Context, format string, arguments ...any) {
+	l.logger.WarnContext(ctx, fmt.Sprintf(format, arguments...))
 }
 
 func importCodes(ctx context.Context, path string) error {
