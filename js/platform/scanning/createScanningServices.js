@@ -1,9 +1,14 @@
-import {lazy} from 'react';
 import {camera} from './camera';
 import {scanner} from './scanner';
 
-// Lazy, so that three is evaluated when the first mesh is shown and not at launch.
-const Canvas = lazy(async () => ({default: (await import('@react-three/fiber/native')).Canvas}));
+/**
+ * Evaluates three when the first mesh is shown and not at launch. A debug build sends import() to Expo's bundle
+ * loader, which throws without Expo's CLI, so this uses require.
+ */
+function Canvas(props) {
+  const {Canvas: NativeCanvas} = require('@react-three/fiber/native');
+  return <NativeCanvas {...props} />;
+}
 
 export function createScanningServices() {
   return {scanner, camera, Canvas};

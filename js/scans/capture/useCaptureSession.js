@@ -1,4 +1,5 @@
-import {useEffect, useState} from 'react';
+import {useIsFocused} from '@react-navigation/native';
+import {useEffect, useEffectEvent, useState} from 'react';
 import {useServices} from '../../utilities/ServicesContext';
 import {MIN_VERTEX_COUNT} from '../meshFiles/meshLimits';
 
@@ -15,6 +16,7 @@ const INITIAL_STATE = {
 /** Drives one capture. The framing camera and the scanner cannot run together, so each starts after the other stops. */
 export function useCaptureSession(settings) {
   const {files, scanner} = useServices();
+  const isFocused = useIsFocused();
   const [state, setState] = useState(INITIAL_STATE);
 
   const updateState = (changes) => setState((current) => ({...current, ...changes}));
@@ -39,6 +41,21 @@ export function useCaptureSession(settings) {
     };
   }, [scanner]);
 
+  function pause() {
+    if (state.phase === 'scanning') {
+      scanner.pause();
+      changePhase('scanning', 'paused');
+    }
+  }
+
+  // A pressed notification opens an order over this screen, which stays mounted.
+  const pauseFromEffect = useEffectEvent(pause);
+  useEffect(() => {
+    if (!isFocused) {
+      pauseFromEffect();
+    }
+  }, [isFocused, state.phase]);
+
   async function handleCameraStopped() {
     updateState({isCameraRunning: false});
     if (state.phase !== 'starting') {
@@ -56,18 +73,13 @@ export function useCaptureSession(settings) {
   return {
     ...state,
     framingViewProps: {
-      isActive: state.phase === 'framing',
+      isActive: isFocused && state.phase === 'framing',
       onStarted: () => updateState({isCameraRunning: true}),
       onStopped: handleCameraStopped,
       onError: () => updateState({phase: 'failed'}),
     },
     start: () => changePhase('framing', 'starting'),
-    pause() {
-      if (state.phase === 'scanning') {
-        scanner.pause();
-        changePhase('scanning', 'paused');
-      }
-    },
+    pause,
     resume() {
       if (state.phase === 'paused' && !state.isInterrupted) {
         scanner.resume();

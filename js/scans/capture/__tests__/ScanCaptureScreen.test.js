@@ -24,9 +24,9 @@ function createCaptureStubs({isSupported = true, permission = GRANTED}) {
       return () => {};
     },
   };
-  function FramingView({onStarted, onStopped, onError}) {
+  function FramingView({isActive, onStarted, onStopped, onError}) {
     Object.assign(callbacks, {onStarted, onStopped, onError});
-    return null;
+    return isActive ? <View testID="active-camera" /> : null;
   }
   const emit = (eventName, value) => act(async () => callbacks[eventName](value));
   return {scanner, camera: {usePermission: () => permission, FramingView}, emit};
@@ -39,7 +39,7 @@ async function renderCapture({bodySegment = 'lowerLeg', dob = '1964-03-04', ...s
   const {scanner, camera, emit} = createCaptureStubs(stubOptions);
   const view = await renderScreen(View, {
     records: [patient, evaluation],
-    routes: {ScanCapture: ScanCaptureScreen, ScanPreview: View},
+    routes: {ScanCapture: ScanCaptureScreen, ScanPreview: View, OrderDetail: View},
     services: {scanner, camera},
   });
   await view.runOperation(() => view.navigationRef.navigate('ScanCapture', params));
@@ -112,6 +112,14 @@ describe('before the scan', () => {
     expect(scanner.start).not.toHaveBeenCalled();
   });
 
+  test('stops the framing camera while another screen covers the capture', async () => {
+    const {navigationRef, runOperation} = await renderCapture();
+    const findActiveCamera = () => screen.queryByTestId('active-camera', {includeHiddenElements: true});
+    expect(findActiveCamera()).not.toBeNull();
+    await runOperation(() => navigationRef.navigate('OrderDetail'));
+    expect(findActiveCamera()).toBeNull();
+  });
+
   test('uses 2 mm voxels for a child', async () => {
     const {scanner} = await startCapture({}, {dob: '2020-05-01'});
     expect(scanner.start).toHaveBeenCalledWith(expect.objectContaining({voxelSizeMm: 2}));
@@ -140,6 +148,12 @@ describe('during the scan', () => {
     expect(scanner.pause).toHaveBeenCalledTimes(1);
     await pressButton('Resume');
     expect(scanner.resume).toHaveBeenCalledTimes(1);
+  });
+
+  test('pauses the scanner when another screen covers the capture', async () => {
+    const {scanner, navigationRef, runOperation} = await startCapture();
+    await runOperation(() => navigationRef.navigate('OrderDetail'));
+    expect(scanner.pause).toHaveBeenCalledTimes(1);
   });
 
   test('reports lost tracking', async () => {

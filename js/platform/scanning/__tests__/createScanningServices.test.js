@@ -1,0 +1,19 @@
+import {render, screen} from '@testing-library/react-native';
+import {createScanningServices} from '../createScanningServices';
+
+let mockHasLoadedCanvas = false;
+
+jest.mock('react-native-vision-camera', () => ({}));
+jest.mock('@react-three/fiber/native', () => {
+  mockHasLoadedCanvas = true;
+  return {Canvas: 'NativeCanvas'};
+});
+
+test('loads the native canvas at its first render and not before', () => {
+  const {Canvas} = createScanningServices();
+  expect(mockHasLoadedCanvas).toBe(false);
+
+  render(<Canvas frameloop="demand" />);
+
+  expect(screen.toJSON()).toMatchObject({type: 'NativeCanvas', props: {frameloop: 'demand'}});
+});
