@@ -1,4 +1,5 @@
 import {camera} from './camera';
+import {installFinalizationRegistry} from './installFinalizationRegistry';
 import {scanner} from './scanner';
 
 /**
@@ -11,5 +12,6 @@ function Canvas(props) {
 }
 
 export function createScanningServices() {
+  installFinalizationRegistry();
   return {scanner, camera, Canvas};
 }
