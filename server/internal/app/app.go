@@ -131,7 +131,12 @@ func (a *App) wire(ctx context.Context, adapters Adapters) error {
 		OnPracticeCreated: records.OnPracticeCreated,
 		OnPracticeUpdated: records.OnPracticeUpdated,
 	}
-	patientMail := &patientmail.Service{DB: base.DB, Now: base.Now, Mailer: adapters.Mailer, RecordMessage: records.RecordDeliveryMessage}
+	patientMail := &patientmail.Service{
+		DB:            base.DB,
+		Now:           base.Now,
+		Mailer:        adapters.Mailer,
+		RecordMessage: records.RecordDeliveryMessage,
+	}
 	a.Metrics = metrics.New(pool)
 	a.Jobs = &jobs.Runner{
 		DB:      base.DB,

@@ -77,10 +77,12 @@ func Load() (Config, error) {
 func (c Config) validate() error {
 	var problems []error
 	if len(c.TokenSecret) < minTokenSecretLength {
-		problems = append(problems, fmt.Errorf("TOKEN_SECRET has %d bytes, expected at least %d", len(c.TokenSecret), minTokenSecretLength))
+		problems = append(problems,
+			fmt.Errorf("TOKEN_SECRET has %d bytes, expected at least %d", len(c.TokenSecret), minTokenSecretLength))
 	}
 	if c.PasswordHashCost < minPasswordHashCost {
-		problems = append(problems, fmt.Errorf("PASSWORD_HASH_COST is %d, expected at least %d", c.PasswordHashCost, minPasswordHashCost))
+		problems = append(problems,
+			fmt.Errorf("PASSWORD_HASH_COST is %d, expected at least %d", c.PasswordHashCost, minPasswordHashCost))
 	}
 	if c.DatabasePoolSize < 1 || c.ThrottleSubjectLimit < 1 || c.ThrottleAddressLimit < 1 {
 		problems = append(problems, errors.New("DATABASE_POOL_SIZE and the THROTTLE_ limits must be at least 1"))

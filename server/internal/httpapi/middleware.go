@@ -30,7 +30,9 @@ func (s *server) observeRequest(c fiber.Ctx) error {
 
 	status, route, duration := c.Response().StatusCode(), c.Route().Path, time.Since(startedAt)
 	s.Metrics.RequestDuration.WithLabelValues(c.Method(), route, strconv.Itoa(status)).Observe(duration.Seconds())
-	attributes := []any{"requestId", requestID, "method", c.Method(), "route", route, "status", status, "durationMs", duration.Milliseconds()}
+	attributes := []any{
+		"requestId", requestID, "method", c.Method(), "route", route, "status", status, "durationMs", duration.Milliseconds(),
+	}
 	if actor := getActor(c); actor.UserID != uuid.Nil {
 		attributes = append(attributes, "userId", actor.UserID)
 	}

@@ -71,7 +71,8 @@ func (s Subjects) sendInvitation(ctx context.Context, job model.Job) error {
 	if err != nil {
 		return err
 	}
-	return s.Mailer.Send(ctx, mail.ComposeInvitation(invitation.Email, invitation.InviterName, invitation.ClinicName, invitation.InviteCode))
+	message := mail.ComposeInvitation(invitation.Email, invitation.InviterName, invitation.ClinicName, invitation.InviteCode)
+	return s.Mailer.Send(ctx, message)
 }
 
 func (s Subjects) sendNotification(ctx context.Context, job model.Job) error {

@@ -1,6 +1,9 @@
 package mail
 
 import (
+	"crypto/tls"
+	"crypto/x509"
+	"net/http/httptest"
 	"strings"
 	"testing"
 
@@ -93,4 +96,39 @@ func TestSendRefusesRelayWithoutTLSWhenSTARTTLSIsRequired(t *testing.T) {
 
 	require.ErrorContains(t, err, "STARTTLS")
 	assert.Empty(t, server.ListMessages())
+}
+
+// createTLSSender returns a sender with password, and a server whose certificate only that sender trusts.
+func createTLSSender(t *testing.T, password string) (*SMTPSender, *smtptest.Server) {
+	t.Helper()
+	certificateSource := httptest.NewTLSServer(nil)
+	certificateSource.Close()
+	server := smtptest.StartTLSServer(t, &tls.Config{Certificates: certificateSource.TLS.Certificates})
+	settings := server.GetSettings()
+	settings.Security, settings.Username, settings.Password = "starttls", smtptest.Username, password
+	sender, err := NewSMTPSender(settings)
+	require.NoError(t, err)
+	roots := x509.NewCertPool()
+	roots.AddCert(certificateSource.Certificate())
+	require.NoError(t, sender.client.SetTLSConfig(&tls.Config{RootCAs: roots, ServerName: settings.Host}))
+	return sender, server
+}
+
+func TestSendAuthenticatesOverSTARTTLS(t *testing.T) {
+	t.Parallel()
+	sender, server := createTLSSender(t, smtptest.Password)
+
+	require.NoError(t, sender.Send(t.Context(), Message{To: "dana@clinic.example"}))
+
+	assert.Len(t, server.ListMessages(), 1)
+}
+
+func TestSendReportsWrongRelayPasswordAsRetryable(t *testing.T) {
+	t.Parallel()
+	sender, _ := createTLSSender(t, "wrong")
+
+	err := sender.Send(t.Context(), Message{To: "dana@clinic.example"})
+
+	require.ErrorContains(t, err, "535")
+	assert.NotErrorIs(t, err, ErrRejected)
 }

@@ -100,7 +100,8 @@ func (s *Service) Deliver(
 		return cursor, fmt.Errorf("list notifications of member %s: %w", memberID, err)
 	}
 	for _, row := range rows {
-		if err := send(formatCursor(row.Sequence), Message{OrderNumber: row.OrderNumber, Status: row.Status}); err != nil {
+		message := Message{OrderNumber: row.OrderNumber, Status: row.Status}
+		if err := send(formatCursor(row.Sequence), message); err != nil {
 			return formatCursor(sequence), err
 		}
 		sequence = row.Sequence

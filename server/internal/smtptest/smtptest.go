@@ -2,6 +2,7 @@
 package smtptest
 
 import (
+	"crypto/tls"
 	"io"
 	"net"
 	"slices"
@@ -9,6 +10,7 @@ import (
 	"sync"
 	"testing"
 
+	"github.com/emersion/go-sasl"
 	"github.com/emersion/go-smtp"
 	"github.com/stretchr/testify/require"
 
@@ -19,6 +21,12 @@ import (
 const (
 	UnknownDomain = "unknown.example"
 	BusyDomain    = "busy.example"
+)
+
+// The credentials of a server with TLS.
+const (
+	Username = "trimline"
+	Password = "relay-password"
 )
 
 // Message is a received mail.
@@ -33,6 +41,8 @@ type Server struct {
 	server   *smtp.Server
 	listener net.Listener
 
+	tlsConfig *tls.Config
+
 	mutex    sync.Mutex
 	messages []Message
 }
@@ -40,7 +50,13 @@ type Server struct {
 // StartServer starts a server that stops when the test ends.
 func StartServer(t testing.TB) *Server {
 	t.Helper()
-	server := &Server{address: "127.0.0.1:0"}
+	return StartTLSServer(t, nil)
+}
+
+// StartTLSServer starts a server that offers STARTTLS, and accepts mail only from Username with Password.
+func StartTLSServer(t testing.TB, tlsConfig *tls.Config) *Server {
+	t.Helper()
+	server := &Server{address: "127.0.0.1:0", tlsConfig: tlsConfig}
 	server.Start(t)
 	t.Cleanup(server.Stop)
 	return server
@@ -52,6 +68,7 @@ func (s *Server) Start(t testing.TB) {
 	listener, err := net.Listen("tcp", s.address)
 	require.NoError(t, err)
 	server := smtp.NewServer(smtp.BackendFunc(func(*smtp.Conn) (smtp.Session, error) { return &session{server: s}, nil }))
+	server.TLSConfig = s.tlsConfig
 	s.address, s.listener, s.server = listener.Addr().String(), listener, server
 	go func() { _ = server.Serve(listener) }()
 }
@@ -76,13 +93,34 @@ func (s *Server) ListMessages() []Message {
 }
 
 type session struct {
-	server     *Server
-	recipients []string
+	server          *Server
+	recipients      []string
+	isAuthenticated bool
 }
 
-func (s *session) Mail(string, *smtp.MailOptions) error { return nil }
-func (s *session) Logout() error                        { return nil }
-func (s *session) Reset()                               { s.recipients = nil }
+func (s *session) AuthMechanisms() []string {
+	return []string{sasl.Plain}
+}
+
+func (s *session) Auth(string) (sasl.Server, error) {
+	return sasl.NewPlainServer(func(_, username, password string) error {
+		if username != Username || password != Password {
+			return smtp.ErrAuthFailed
+		}
+		s.isAuthenticated = true
+		return nil
+	}), nil
+}
+
+func (s *session) Mail(string, *smtp.MailOptions) error {
+	if s.server.tlsConfig != nil && !s.isAuthenticated {
+		return smtp.ErrAuthRequired
+	}
+	return nil
+}
+
+func (s *session) Logout() error { return nil }
+func (s *session) Reset()        { s.recipients = nil }
 
 func (s *session) Rcpt(to string, _ *smtp.RcptOptions) error {
 	switch {
