@@ -18,10 +18,22 @@ const DEVELOPMENT_DIRECTORIES = ['dev', 'e2e', 'web', 'node_modules/react-native
 function buildBundle(platform) {
   const bundlePath = path.join(OUTPUT_DIRECTORY, `${platform}.js`);
   const args = ['bundle', '--platform', platform, '--dev', 'false', '--minify', 'false', '--entry-file', 'index.js'];
-  execFileSync('react-native', [...args, '--bundle-output', bundlePath, '--assets-dest', OUTPUT_DIRECTORY, '--sourcemap-output', `${bundlePath}.map`], {
-    env: {API_BASE_URL: 'https://trimline.example', ...process.env},
-    stdio: ['ignore', 'ignore', 'inherit'],
-  });
+  execFileSync(
+    'react-native',
+    [
+      ...args,
+      '--bundle-output',
+      bundlePath,
+      '--assets-dest',
+      OUTPUT_DIRECTORY,
+      '--sourcemap-output',
+      `${bundlePath}.map`,
+    ],
+    {
+      env: {API_BASE_URL: 'https://trimline.example', ...process.env},
+      stdio: ['ignore', 'ignore', 'inherit'],
+    },
+  );
   return bundlePath;
 }
 
