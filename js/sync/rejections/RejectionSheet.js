@@ -2,8 +2,9 @@ import {useTranslation} from 'react-i18next';
 import {BottomSheet, Button, Stack, useSnackbar} from '../../components';
 import {useRuntime} from '../../storage/RuntimeContext';
 import {dismissRejection, markRejectionAnnounced} from '../rejectedChanges';
+import {isConflict} from './loadRejection';
 import {RejectedItem} from './RejectedItem';
-import {describeCause, hasCopyableText, isConflict, useCopyRejection, useRejection} from './useRejection';
+import {describeCause, hasCopyableText, useCopyRejection, useRejection} from './useRejection';
 
 const NOTE_FIELD_KEYS = ['notes', 'note', 'labInstructions', 'fittingNote', 'body'];
 

@@ -3,8 +3,14 @@ import {compareFields, describeFields} from './describeFields';
 /**
  * @typedef {object} RejectedItem One rejected mutation, ready to show.
  * @property {import('./describeFields').FieldDescription[]} ownFields What the user wrote.
- * @property {import('./describeFields').FieldDescription[] | null} savedFields The same fields of the saved record.
+ * @property {import('./describeFields').FieldDescription[] | null} savedFields In a conflict, the saved record's.
  */
+
+const CONFLICT_CODES = ['version_conflict', 'status_conflict'];
+
+export function isConflict({code}) {
+  return CONFLICT_CODES.includes(code);
+}
 
 const isSave = ({type}) => type.startsWith('save');
 
@@ -42,7 +48,7 @@ async function loadItem(database, row, context) {
     savedStatus: recordType === 'order' ? (record?.status ?? null) : null,
     subject: await describeSubject(database, row, record),
     ownFields: comparison?.ownFields ?? describeFields(mutation.payload, context),
-    savedFields: comparison?.savedFields ?? null,
+    savedFields: comparison && isConflict(row) ? comparison.savedFields : null,
     signaturePath: mutation.payload.proofOfDelivery?.signaturePath ?? null,
     fileName: row.fileName && !record ? row.fileName : null,
   };

@@ -4,9 +4,7 @@ import {getErrorMessage, useSnackbar} from '../../components';
 import {useDatabase} from '../../storage/queryHooks';
 import {RECORD_TABLES} from '../../storage/recordTables';
 import {useServices} from '../../utilities/ServicesContext';
-import {formatRejectionText, loadRejection} from './loadRejection';
-
-const CONFLICT_CODES = ['version_conflict', 'status_conflict'];
+import {formatRejectionText, isConflict, loadRejection} from './loadRejection';
 
 export function useRejection(rejectionId) {
   const {t} = useTranslation('sync');
@@ -17,10 +15,6 @@ export function useRejection(rejectionId) {
     meta: {types: ['rejectedChange', ...Object.keys(RECORD_TABLES)]},
     staleTime: Infinity,
   });
-}
-
-export function isConflict({code}) {
-  return CONFLICT_CODES.includes(code);
 }
 
 export function hasCopyableText({items}) {
