@@ -1,24 +1,17 @@
 import Clipboard from '@react-native-clipboard/clipboard';
 import {viewDocument} from '@react-native-documents/viewer';
-import {Linking, Platform} from 'react-native';
+import {Linking} from 'react-native';
 import HapticFeedback from 'react-native-haptic-feedback';
 import DateTimePicker from 'react-native-modal-datetime-picker';
 import {EventStreamPushGateway} from '../../notifications/EventStreamPushGateway';
 import {appleSignIn} from './appleSignIn';
 import {deviceAuthentication} from './deviceAuthentication';
+import {getDeviceName} from './deviceName';
 import {toFileUri} from './fileUris';
 import {createNotifier} from './notifier';
 import {createPickers} from './pickers';
 import {createPrinter} from './printer';
 import {createSharer} from './sharer';
-
-/** Names the kind of device in the account's list of sessions. */
-function getDeviceName() {
-  if (Platform.OS === 'android') {
-    return Platform.constants.Model;
-  }
-  return Platform.isPad ? 'iPad' : 'iPhone';
-}
 
 /** Builds the phone's device services. `files` is the data services' file adapter. */
 export function createDeviceServices({files}) {
