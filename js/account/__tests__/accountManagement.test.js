@@ -1,16 +1,10 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import {TEST_NOW} from '../../../dev/testing/fixtures';
 import {renderScreen} from '../../../dev/testing/renderScreen';
+import {pressElement} from '../../../dev/testing/userActions';
 import {ChangePasswordScreen} from '../ChangePasswordScreen';
 import {DeleteAccountScreen} from '../DeleteAccountScreen';
 import {DeviceSessionsScreen} from '../DeviceSessionsScreen';
-
-async function pressButton(view, name) {
-  const button = await screen.findByRole('button', {name});
-  await view.runOperation(() => {
-    fireEvent.press(button);
-  });
-}
 
 test('ChangePasswordScreen marks an incorrect current password', async () => {
   const view = await renderScreen(ChangePasswordScreen, {
@@ -19,7 +13,7 @@ test('ChangePasswordScreen marks an incorrect current password', async () => {
 
   fireEvent.changeText(screen.getByLabelText('Current password'), 'incorrect-password');
   fireEvent.changeText(screen.getByLabelText('New password'), 'plaster-caliper-42');
-  await pressButton(view, 'Change password');
+  await pressElement(view, 'button', 'Change password');
 
   expect(screen.getByRole('alert')).toHaveTextContent(/That isn’t your current password/);
 });
@@ -28,8 +22,8 @@ describe('DeleteAccountScreen', () => {
   async function requestDeletion(deleteAccount) {
     const view = await renderScreen(DeleteAccountScreen, {role: 'admin', api: {'POST /me/deletion': deleteAccount}});
     fireEvent.changeText(screen.getByLabelText('Password'), 'plaster-caliper-42');
-    await pressButton(view, 'Delete my account');
-    await pressButton(view, 'Delete account');
+    await pressElement(view, 'button', 'Delete my account');
+    await pressElement(view, 'button', 'Delete account');
     return view;
   }
 
@@ -42,7 +36,7 @@ describe('DeleteAccountScreen', () => {
   test('sends the last admin to the member list', async () => {
     const view = await requestDeletion(() => [409, {code: 'last_admin'}]);
 
-    await pressButton(view, 'Members');
+    await pressElement(view, 'button', 'Members');
 
     expect(view.getLastNavigation().name).toBe('Members');
   });
@@ -52,7 +46,7 @@ describe('DeleteAccountScreen', () => {
     const view = await requestDeletion(deleteAccount);
     expect(deleteAccount).toHaveBeenCalledTimes(1);
 
-    await pressButton(view, 'Close clinic and delete account');
+    await pressElement(view, 'button', 'Close clinic and delete account');
 
     expect(deleteAccount.mock.lastCall[0]).toEqual({password: 'plaster-caliper-42', closeClinic: true});
   });
@@ -73,8 +67,8 @@ describe('DeviceSessionsScreen', () => {
     };
     const view = await renderScreen(DeviceSessionsScreen, {api});
 
-    await pressButton(view, 'Sign out Front desk iPad');
-    await pressButton(view, 'Sign out device');
+    await pressElement(view, 'button', 'Sign out Front desk iPad');
+    await pressElement(view, 'button', 'Sign out device');
 
     expect(await screen.findByText('No other devices')).toBeVisible();
   });

@@ -1,25 +1,58 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import {createTestAccount, createTestLabLink, TEST_MEMBER_ID} from '../../../dev/testing/fixtures';
 import {renderScreen} from '../../../dev/testing/renderScreen';
+import {pressElement} from '../../../dev/testing/userActions';
 import {ClinicDetailsScreen} from '../ClinicDetailsScreen';
 import {LabsScreen} from '../labs/LabsScreen';
 import {LinkLabScreen} from '../labs/LinkLabScreen';
 import {InviteMemberScreen} from '../members/InviteMemberScreen';
 import {MembersScreen} from '../members/MembersScreen';
+import {AwaitingApprovalScreen} from '../onboarding/AwaitingApprovalScreen';
+import {ChooseClinicScreen} from '../onboarding/ChooseClinicScreen';
 import {CreateClinicScreen} from '../onboarding/CreateClinicScreen';
 import {JoinClinicScreen} from '../onboarding/JoinClinicScreen';
+import {MembershipEndedScreen} from '../onboarding/MembershipEndedScreen';
 import {getDeviceTimeZone} from '../timeZones';
 
 const SESSION_WITHOUT_CLINIC = {account: {...createTestAccount(), membership: null}};
 
-async function pressElement(view, role, name) {
-  const element = await screen.findByRole(role, {name});
-  await view.runOperation(() => {
-    fireEvent.press(element);
-  });
-}
-
 describe('onboarding', () => {
+  const getMembership = (view) => view.runtime.store.getState().session.account.membership;
+
+  test('lets a user without a clinic delete their account', async () => {
+    const view = await renderScreen(ChooseClinicScreen, {session: SESSION_WITHOUT_CLINIC});
+
+    await pressElement(view, 'button', 'More actions');
+    await pressElement(view, 'menuitem', 'Delete account');
+
+    expect(view.getLastNavigation().name).toBe('DeleteAccount');
+  });
+
+  test('activates a pending membership when the server reports its approval', async () => {
+    const session = {account: createTestAccount({state: 'pending'})};
+
+    const view = await renderScreen(AwaitingApprovalScreen, {session, api: {'GET /me': () => [200, createTestAccount()]}});
+
+    expect(getMembership(view).state).toBe('active');
+  });
+
+  test('tells the user when their request was declined', async () => {
+    const session = {account: createTestAccount({state: 'pending'})};
+
+    await renderScreen(AwaitingApprovalScreen, {session, api: {'GET /me': () => [200, SESSION_WITHOUT_CLINIC.account]}});
+
+    expect(screen.getByText('Your request to join Northgate O&P was declined.')).toBeOnTheScreen();
+  });
+
+  test('clears an ended membership so that the user can join another clinic', async () => {
+    const session = {account: createTestAccount({state: 'removed'})};
+    const view = await renderScreen(MembershipEndedScreen, {session, api: {'DELETE /membership': () => [200, SESSION_WITHOUT_CLINIC.account]}});
+
+    await pressElement(view, 'button', 'Join or create a clinic');
+
+    expect(getMembership(view)).toBeNull();
+  });
+
   test('normalizes the invite code before asking to join', async () => {
     const requestMembership = jest.fn(() => [200, createTestAccount({state: 'pending'})]);
     const view = await renderScreen(JoinClinicScreen, {

@@ -41,6 +41,8 @@ export function MemberSheet({member, onClose}) {
   const [role, setRole] = useState(member.role ?? ROLES_BY_CLINIC_KIND[session.clinic.kind][0]);
   const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
   const name = member.displayName;
+  const isStale = ['status_conflict', 'not_found'].includes(mutation.error?.code);
+  const errorBanner = isStale ? <Banner tone="error" message={t('members.stale')} /> : <ErrorBanner error={mutation.error} />;
 
   /** Returns the props of a button that sends memberRequest, then closes the sheet and reports the result. */
   function createActionProps(action, memberRequest) {
@@ -69,7 +71,7 @@ export function MemberSheet({member, onClose}) {
           </>
         }>
         <LastSyncBanner lastSyncAt={member.lastSyncAt} />
-        <ErrorBanner error={mutation.error} />
+        {errorBanner}
       </BottomSheet>
     );
   }
@@ -97,7 +99,7 @@ export function MemberSheet({member, onClose}) {
     <BottomSheet isVisible onClose={onClose} title={name} message={member.email} footer={footer}>
       {isPending && <Banner message={t('members.approvalWarning')} />}
       <RoleChoice clinicKind={session.clinic.kind} value={role} onChange={setRole} />
-      <ErrorBanner error={mutation.error} />
+      {errorBanner}
     </BottomSheet>
   );
 }

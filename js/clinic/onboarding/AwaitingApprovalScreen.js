@@ -2,7 +2,7 @@ import {useQuery} from '@tanstack/react-query';
 import {useTranslation} from 'react-i18next';
 import {useSession, useSessionActions} from '../../account/session/sessionHooks';
 import {getApiError} from '../../api/apiErrors';
-import {Banner, Button, EmptyState, getErrorMessage, Inset, Screen, useDialogs} from '../../components';
+import {Banner, Button, EmptyState, getErrorMessage, Inset, Screen, useDialogs, useSnackbar} from '../../components';
 import {useEndMembership} from '../useEndMembership';
 import {OnboardingMenu} from './OnboardingMenu';
 
@@ -14,9 +14,20 @@ export function AwaitingApprovalScreen() {
   const {refreshAccount} = useSessionActions();
   const {confirm} = useDialogs();
   const endMembership = useEndMembership();
+  const {showSnackbar} = useSnackbar();
+
+  async function fetchMembership() {
+    const {membership} = await refreshAccount();
+    if (!membership) {
+      showSnackbar(t('approval.declined', {clinicName: clinic.name}));
+    }
+    return membership;
+  }
+
   const {error} = useQuery({
     queryKey: ['membershipApproval'],
-    queryFn: () => refreshAccount().then(() => null),
+    queryFn: fetchMembership,
+    enabled: endMembership.isIdle || endMembership.isError,
     refetchInterval: POLL_INTERVAL_MS,
     gcTime: 0,
   });

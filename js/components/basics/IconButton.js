@@ -10,6 +10,7 @@ export function IconButton({
   onPress,
   variant = 'plain',
   color = 'text',
+  iconSize = 24,
   hasBadge = false,
   isDisabled = false,
   style,
@@ -21,7 +22,7 @@ export function IconButton({
       disabled={isDisabled}
       onPress={onPress}
       style={[styles.button, variant === 'outline' && styles.outline, isDisabled && styles.disabled, style]}>
-      <Icon name={icon} size={24} color={color} />
+      <Icon name={icon} size={iconSize} color={color} />
       {hasBadge && <View style={styles.badge} />}
     </Touchable>
   );

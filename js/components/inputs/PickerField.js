@@ -30,7 +30,7 @@ export function PickerField({text, placeholder, icon = 'chevron-down', onPress, 
         </Touchable>
         {isClearable && (
           <IconButton
-            icon="close-circle"
+            icon="close-circle" iconSize={18}
             label={t('fields.clearField', {label})}
             color="secondaryText"
             onPress={onClear}

@@ -1,5 +1,5 @@
 import {NavigationContext} from '@react-navigation/native';
-import {useContext} from 'react';
+import {useContext, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -15,9 +15,11 @@ export function ScreenHeader({title, subtitle, leading = 'back', onLeadingPress,
   const {t} = useTranslation('common');
   const navigation = useContext(NavigationContext);
   const insets = useSafeAreaInsets();
+  // The leading side is as wide as the actions, which centers the title.
+  const [actionsWidth, setActionsWidth] = useState(MINIMUM_TOUCH_SIZE);
   return (
     <View style={[layoutStyles.content, styles.header, {marginTop: insets.top}]}>
-      <View style={styles.side}>
+      <View style={{width: actionsWidth}}>
         {leading !== 'none' && (
           <IconButton
             icon={LEADING_ICONS[leading]}
@@ -49,21 +51,13 @@ export function ScreenHeader({title, subtitle, leading = 'back', onLeadingPress,
           </Text>
         ) : null}
       </View>
-      <View style={[styles.side, styles.actions]}>{actions}</View>
+      <View style={styles.actions} onLayout={(event) => setActionsWidth(event.nativeEvent.layout.width)}>{actions}</View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   header: {flexDirection: 'row', alignItems: 'center', minHeight: CONTROL_HEIGHT + 4, paddingHorizontal: 4},
-  side: {
-    flexGrow: 1,
-    flexShrink: 0,
-    flexBasis: 'auto',
-    minWidth: MINIMUM_TOUCH_SIZE,
-    flexDirection: 'row',
-    alignItems: 'center',
-  },
-  actions: {justifyContent: 'flex-end'},
-  titles: {flexShrink: 1, paddingHorizontal: 4},
+  actions: {minWidth: MINIMUM_TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end'},
+  titles: {flex: 1, paddingHorizontal: 4},
 });

@@ -1,4 +1,4 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 import Papa from 'papaparse';
 import {
   createTestCatalogItem,
@@ -8,16 +8,10 @@ import {
   createTestPatient,
 } from '../../../dev/testing/fixtures';
 import {renderScreen} from '../../../dev/testing/renderScreen';
+import {pressElement} from '../../../dev/testing/userActions';
 import {DataExportScreen} from '../export/DataExportScreen';
 import {importPatients} from '../import/importPatients';
 import {PatientImportScreen} from '../import/PatientImportScreen';
-
-async function pressElement(view, role, name) {
-  const element = await screen.findByRole(role, {name, disabled: false});
-  await view.runOperation(() => {
-    fireEvent.press(element);
-  });
-}
 
 describe('PatientImportScreen', () => {
   async function openFile(lines) {
@@ -29,6 +23,7 @@ describe('PatientImportScreen', () => {
   }
 
   async function confirmImport(view) {
+    await screen.findByText('Import 1 patient');
     await pressElement(view, 'button', 'Import 1 patient');
     await pressElement(view, 'button', 'Import');
     await screen.findByText('1 patient imported');
@@ -45,6 +40,7 @@ describe('PatientImportScreen', () => {
   test('imports with the date order that the user chose', async () => {
     const view = await openFile(['Name,DOB', 'Owen Fitzgerald,03/04/1964']);
 
+    await screen.findByText('Which date is 03/04/1964?');
     await pressElement(view, 'radio', /Apr 3, 1964/);
 
     expect(await confirmImport(view)).toMatchObject([{type: 'savePatient', payload: {dob: '1964-04-03'}}]);

@@ -1,3 +1,4 @@
+import range from 'lodash/range';
 import {formatCsvHeader, formatCsvRows} from '../csvText';
 import {assignColumn, listMissingFields, matchColumns} from '../import/columnMapping';
 import {parseCsvTable} from '../import/csvTable';
@@ -71,6 +72,14 @@ describe('file layout', () => {
 
     expect(await readPayloads(text)).toMatchObject([{phone: '+1 206 555 0100', notes: '=1+1\n"<b>"'}]);
   });
+});
+
+test('reports increasing progress up to 1', async () => {
+  const fractions = [];
+
+  await planImport([HEADER, ...range(1500).map((index) => `Given,Family${index},1950-01-02,`)], {onProgress: (fraction) => fractions.push(fraction)});
+
+  expect(fractions).toEqual([0.2, expect.closeTo(0.73), 1]);
 });
 
 describe('column mapping', () => {

@@ -1,15 +1,9 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import {createTestFabricator} from '../../../dev/testing/fixtures';
 import {renderScreen} from '../../../dev/testing/renderScreen';
+import {pressElement} from '../../../dev/testing/userActions';
 import {FabricatorFormScreen} from '../FabricatorFormScreen';
 import {FabricatorsScreen} from '../FabricatorsScreen';
-
-function pressElement(view, role, name) {
-  const element = screen.getByRole(role, {name});
-  return view.runOperation(() => {
-    fireEvent.press(element);
-  });
-}
 
 test('queues a new outside lab', async () => {
   const view = await renderScreen(FabricatorFormScreen);

@@ -1,9 +1,10 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 import {createTestMember} from '../../../dev/testing/fixtures';
 import {renderScreen} from '../../../dev/testing/renderScreen';
+import {pressElement} from '../../../dev/testing/userActions';
 import {SettingsScreen} from '../SettingsScreen';
 
-const ADMIN_ROW_NAMES = ['Members', 'Device catalog', 'Activity log'];
+const ADMIN_ROW_NAMES = ['Members', 'Device catalog', 'Import patients', 'Export data', 'Activity log'];
 
 test.each(ADMIN_ROW_NAMES)('shows %s to an admin', async (name) => {
   await renderScreen(SettingsScreen, {role: 'admin'});
@@ -33,13 +34,11 @@ test('shows a lab its own code', async () => {
 });
 
 test('warns of unsent changes before signing out', async () => {
-  const {write, runOperation} = await renderScreen(SettingsScreen);
+  const view = await renderScreen(SettingsScreen);
   const payload = {name: 'Workshop', kind: 'workshop', phone: '', email: '', isArchived: false};
-  await write((batch) => batch.save('fabricator', {base: null, payload}));
+  await view.write((batch) => batch.save('fabricator', {base: null, payload}));
 
-  await runOperation(() => {
-    fireEvent.press(screen.getByRole('button', {name: 'Sign out'}));
-  });
+  await pressElement(view, 'button', 'Sign out');
 
   expect(screen.getByRole('heading', {name: '1 change hasn’t been sent'})).toBeVisible();
 });
