@@ -62,7 +62,9 @@ test('workflow: an admin imports a CSV file, and importing it again adds nobody'
 
 test('workflow: a large import reaches the server', async ({practice, openDevice}) => {
   test.slow();
-  const lines = range(LARGE_IMPORT_ROW_COUNT).map((index) => `Given${index},Family${index},${1 + (index % 12)}/${1 + (index % 28)}/${1930 + (index % 90)},0${index}`);
+  const lines = range(LARGE_IMPORT_ROW_COUNT).map(
+    (index) => `Given${index},Family${index},${1 + (index % 12)}/${1 + (index % 28)}/${1930 + (index % 90)},0${index}`,
+  );
   const patientCountText = `${LARGE_IMPORT_ROW_COUNT.toLocaleString('en-US')} patients`;
   const page = await openDevice(practice.admin);
   await chooseImportFile(page, ['First name,Last name,DOB,MRN', ...lines].join('\n'));
@@ -72,7 +74,9 @@ test('workflow: a large import reaches the server', async ({practice, openDevice
 
   await page.getByText(`${patientCountText} imported`).waitFor({timeout: 60_000});
   console.log(`Previewed and imported ${patientCountText} in ${Date.now() - startTime} ms`);
-  await expect.poll(async () => (await practice.admin.fetchRecords('patient')).length, {timeout: 240_000}).toBe(LARGE_IMPORT_ROW_COUNT);
+  await expect
+    .poll(async () => (await practice.admin.fetchRecords('patient')).length, {timeout: 240_000})
+    .toBe(LARGE_IMPORT_ROW_COUNT);
 });
 
 test('workflow: an admin exports patients with cells that a spreadsheet cannot run', async ({practice, openDevice}) => {

@@ -25,7 +25,13 @@ export function AppleSignInButton() {
 
   return (
     <>
-      <Button icon="apple" label={t('signIn.withApple')} colors={isDark ? DARK_THEME_COLORS : LIGHT_THEME_COLORS} isLoading={isPending} onPress={() => mutate()} />
+      <Button
+        icon="apple"
+        label={t('signIn.withApple')}
+        colors={isDark ? DARK_THEME_COLORS : LIGHT_THEME_COLORS}
+        isLoading={isPending}
+        onPress={() => mutate()}
+      />
       {error && <Banner tone="error" message={getFailureMessage()} />}
     </>
   );

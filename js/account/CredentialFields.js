@@ -11,12 +11,30 @@ const EMAIL_INPUT_PROPS = {
 
 export function EmailField(fieldProps) {
   const {t} = useTranslation('account');
-  return <FormTextField name="email" label={t('fields.email')} autoComplete="email" textContentType="username" {...EMAIL_INPUT_PROPS} {...fieldProps} />;
+  return (
+    <FormTextField
+      name="email"
+      label={t('fields.email')}
+      autoComplete="email"
+      textContentType="username"
+      {...EMAIL_INPUT_PROPS}
+      {...fieldProps}
+    />
+  );
 }
 
 export function CurrentPasswordField(fieldProps) {
   const {t} = useTranslation('account');
-  return <FormTextField isPassword name="password" label={t('fields.password')} autoComplete="current-password" maxLength={accountLimits.password.maxLength} {...fieldProps} />;
+  return (
+    <FormTextField
+      isPassword
+      name="password"
+      label={t('fields.password')}
+      autoComplete="current-password"
+      maxLength={accountLimits.password.maxLength}
+      {...fieldProps}
+    />
+  );
 }
 
 export function NewPasswordField(fieldProps) {

@@ -1,7 +1,18 @@
 import {useMutation, useQuery} from '@tanstack/react-query';
 import partition from 'lodash/partition';
 import {useTranslation} from 'react-i18next';
-import {Button, CardList, ListRow, ListSkeleton, QueryState, Screen, ScrollBody, Section, useDialogs, useSnackbar} from '../components';
+import {
+  Button,
+  CardList,
+  ListRow,
+  ListSkeleton,
+  QueryState,
+  Screen,
+  ScrollBody,
+  Section,
+  useDialogs,
+  useSnackbar,
+} from '../components';
 import {formatDate, formatShortDate, formatTime} from '../utilities/dates';
 import {useServices} from '../utilities/ServicesContext';
 import {useApiRequest} from './useApiRequest';
@@ -22,7 +33,14 @@ function OtherSessionRow({session, onRevoked}) {
 
   async function handleSignOut() {
     const title = t('devices.confirmTitle', {deviceName});
-    if (await confirm({title, message: t('devices.confirmMessage'), confirmLabel: t('devices.confirmSubmit'), isDestructive: true})) {
+    if (
+      await confirm({
+        title,
+        message: t('devices.confirmMessage'),
+        confirmLabel: t('devices.confirmSubmit'),
+        isDestructive: true,
+      })
+    ) {
       revokeSession.mutate();
     }
   }
@@ -32,9 +50,19 @@ function OtherSessionRow({session, onRevoked}) {
       icon="cellphone"
       tone="neutral"
       title={deviceName}
-      subtitle={t('devices.lastUsed', {date: formatShortDate(session.lastUsedAt, now), time: formatTime(session.lastUsedAt)})}
+      subtitle={t('devices.lastUsed', {
+        date: formatShortDate(session.lastUsedAt, now),
+        time: formatTime(session.lastUsedAt),
+      })}
       trailing={
-        <Button size="small" variant="secondary" label={t('signOut.submit')} aria-label={t('devices.signOutDevice', {deviceName})} isLoading={revokeSession.isPending} onPress={handleSignOut} />
+        <Button
+          size="small"
+          variant="secondary"
+          label={t('signOut.submit')}
+          aria-label={t('devices.signOutDevice', {deviceName})}
+          isLoading={revokeSession.isPending}
+          onPress={handleSignOut}
+        />
       }
     />
   );
@@ -48,7 +76,11 @@ function SessionSections({sessions, onChanged}) {
       {currentSession && (
         <Section title={t('devices.current')}>
           <CardList>
-            <ListRow icon="cellphone-check" title={currentSession.deviceName || t('devices.unnamed')} subtitle={t('devices.signedIn', {date: formatDate(currentSession.createdAt)})} />
+            <ListRow
+              icon="cellphone-check"
+              title={currentSession.deviceName || t('devices.unnamed')}
+              subtitle={t('devices.signedIn', {date: formatDate(currentSession.createdAt)})}
+            />
           </CardList>
         </Section>
       )}
@@ -57,7 +89,14 @@ function SessionSections({sessions, onChanged}) {
           {otherSessions.map((session) => (
             <OtherSessionRow key={session.id} session={session} onRevoked={onChanged} />
           ))}
-          {otherSessions.length === 0 && <ListRow icon="shield-check-outline" tone="success" title={t('devices.noOthersTitle')} subtitle={t('devices.noOthersMessage')} />}
+          {otherSessions.length === 0 && (
+            <ListRow
+              icon="shield-check-outline"
+              tone="success"
+              title={t('devices.noOthersTitle')}
+              subtitle={t('devices.noOthersMessage')}
+            />
+          )}
         </CardList>
       </Section>
     </ScrollBody>

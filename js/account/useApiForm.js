@@ -26,7 +26,9 @@ export function useApiForm({schema, defaultValues, fieldErrorsByCode = {}, onSub
       await onSubmit(values);
     } catch (error) {
       const fieldErrors = getFieldErrors(error, Object.keys(defaultValues), fieldErrorsByCode);
-      fieldErrors.forEach(([fieldName, message], index) => form.setError(fieldName, {message}, {shouldFocus: index === 0}));
+      fieldErrors.forEach(([fieldName, message], index) =>
+        form.setError(fieldName, {message}, {shouldFocus: index === 0}),
+      );
       setSubmitError(fieldErrors.length > 0 ? null : error);
     }
   }

@@ -10,7 +10,9 @@ export function useAuthentication() {
   const {appleSignIn, deviceName} = useServices();
 
   async function authenticate(url, body) {
-    await startSession(await request('post', url, {...body, deviceName: deviceName.slice(0, accountLimits.deviceName.maxLength)}));
+    await startSession(
+      await request('post', url, {...body, deviceName: deviceName.slice(0, accountLimits.deviceName.maxLength)}),
+    );
   }
 
   /** Resolves without a session when the user cancels Apple's sheet. */
@@ -19,7 +21,12 @@ export function useAuthentication() {
     const credential = await appleSignIn.requestCredential(nonce);
     if (credential) {
       const {identityToken, authorizationCode, displayName} = credential;
-      await authenticate('/auth/apple', {identityToken, authorizationCode, nonce, displayName: displayName || undefined});
+      await authenticate('/auth/apple', {
+        identityToken,
+        authorizationCode,
+        nonce,
+        displayName: displayName || undefined,
+      });
     }
   }
 

@@ -18,7 +18,13 @@ export function CodeCard({code, message, shareText}) {
     <Card isPadded>
       <Stack>
         <Stack gap={4}>
-          <Text selectable variant="largeTitle" color="primary" align="center" maxFontSizeMultiplier={1.2} style={styles.code}>
+          <Text
+            selectable
+            variant="largeTitle"
+            color="primary"
+            align="center"
+            maxFontSizeMultiplier={1.2}
+            style={styles.code}>
             {code}
           </Text>
           <Text variant="caption" color="secondaryText" align="center">
@@ -26,8 +32,22 @@ export function CodeCard({code, message, shareText}) {
           </Text>
         </Stack>
         <Row style={styles.buttons}>
-          <Button size="small" variant="secondary" icon="content-copy" label={t('actions.copy')} onPress={copyCode} style={styles.button} />
-          <Button size="small" variant="secondary" icon="export-variant" label={t('actions.share')} onPress={() => sharer.shareText(shareText).catch(showError)} style={styles.button} />
+          <Button
+            size="small"
+            variant="secondary"
+            icon="content-copy"
+            label={t('actions.copy')}
+            onPress={copyCode}
+            style={styles.button}
+          />
+          <Button
+            size="small"
+            variant="secondary"
+            icon="export-variant"
+            label={t('actions.share')}
+            onPress={() => sharer.shareText(shareText).catch(showError)}
+            style={styles.button}
+          />
         </Row>
       </Stack>
     </Card>

@@ -5,7 +5,15 @@ import {CODE_INPUT_MAX_LENGTH} from './clinicSchemas';
 /** A large field for an invite code or a lab code. */
 export function CodeField(fieldProps) {
   return (
-    <FormTextField autoCapitalize="characters" autoCorrect={false} autoComplete="off" returnKeyType="go" maxLength={CODE_INPUT_MAX_LENGTH} inputStyle={useStyles().input} {...fieldProps} />
+    <FormTextField
+      autoCapitalize="characters"
+      autoCorrect={false}
+      autoComplete="off"
+      returnKeyType="go"
+      maxLength={CODE_INPUT_MAX_LENGTH}
+      inputStyle={useStyles().input}
+      {...fieldProps}
+    />
   );
 }
 

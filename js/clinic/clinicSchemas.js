@@ -10,7 +10,9 @@ export const ROLES_BY_CLINIC_KIND = {practice: ['clinician', 'admin'], lab: ['te
 /** A code as typed or pasted, in upper case and without spaces or hyphens. */
 const codeSchema = z.string().overwrite((code) => code.replace(/[\s-]/g, '').toUpperCase());
 
-export const joinSchema = z.object({inviteCode: codeSchema.length(INVITE_CODE_LENGTH, 'clinic:errors.inviteCodeFormat')});
+export const joinSchema = z.object({
+  inviteCode: codeSchema.length(INVITE_CODE_LENGTH, 'clinic:errors.inviteCodeFormat'),
+});
 export const labLinkSchema = z.object({labCode: codeSchema.min(1, 'clinic:errors.labCodeRequired')});
 
 export const clinicDetailsSchema = z.object({

@@ -8,7 +8,9 @@ const COMMON_TIME_ZONES = `America/New_York America/Chicago America/Denver Ameri
   Europe/Amsterdam Europe/Berlin Europe/Rome Europe/Stockholm Europe/Warsaw Europe/Athens Europe/Helsinki
   Europe/Istanbul Africa/Lagos Africa/Cairo Africa/Johannesburg Africa/Nairobi Asia/Jerusalem Asia/Riyadh Asia/Dubai
   Asia/Karachi Asia/Kolkata Asia/Bangkok Asia/Singapore Asia/Shanghai Asia/Manila Asia/Seoul Asia/Tokyo
-  Australia/Perth Australia/Darwin Australia/Adelaide Australia/Brisbane Australia/Sydney Pacific/Auckland`.split(/\s+/);
+  Australia/Perth Australia/Darwin Australia/Adelaide Australia/Brisbane Australia/Sydney Pacific/Auckland`.split(
+  /\s+/,
+);
 
 export function getDeviceTimeZone() {
   return Intl.DateTimeFormat().resolvedOptions().timeZone;

@@ -1,6 +1,7 @@
 import {useIsFocused} from '@react-navigation/native';
 import {useState} from 'react';
 import {Keyboard, StyleSheet, View} from 'react-native';
+import {Screen as NativeScreen, ScreenContainer} from 'react-native-screens';
 import {useSession} from '../account/session/sessionHooks';
 import {usePendingMemberCount} from '../clinic/members/memberQueries';
 import {ErrorBoundary, TabBannerContext, useHardwareBackPress} from '../components';
@@ -9,7 +10,23 @@ import {SyncBanner} from '../sync/SyncBanner';
 import {LAB_TABS, PRACTICE_TABS} from './homeTabs';
 import {TabBar} from './TabBar';
 
+const ACTIVITY_STATES = {inactive: 0, active: 2};
 const syncBanner = <SyncBanner />;
+
+function Tab({isSelected, children}) {
+  return (
+    <NativeScreen
+      enabled
+      activityState={isSelected ? ACTIVITY_STATES.active : ACTIVITY_STATES.inactive}
+      style={StyleSheet.absoluteFill}>
+      <View collapsable={false} aria-hidden={!isSelected} style={styles.fill}>
+        <TabBannerContext.Provider value={isSelected ? syncBanner : null}>
+          <ErrorBoundary>{children}</ErrorBoundary>
+        </TabBannerContext.Provider>
+      </View>
+    </NativeScreen>
+  );
+}
 
 /** Shows the tab named by route.params.tab. A tab mounts when first selected and then keeps its state. */
 export function HomeScreen({navigation, route}) {
@@ -30,16 +47,17 @@ export function HomeScreen({navigation, route}) {
   }
 
   return (
-    <View style={styles.visible}>
-      {tabs
-        .filter(({name}) => mountedNames.includes(name))
-        .map(({name, screen}) => (
-          <View key={name} style={name === selectedName ? styles.visible : styles.hidden}>
-            <TabBannerContext.Provider value={name === selectedName ? syncBanner : null}>
-              <ErrorBoundary>{screen}</ErrorBoundary>
-            </TabBannerContext.Provider>
-          </View>
-        ))}
+    <View style={styles.fill}>
+      {/* Unlike display: 'none', an inactive native screen keeps its views and their scroll positions. */}
+      <ScreenContainer hasTwoStates style={styles.fill}>
+        {tabs
+          .filter(({name}) => mountedNames.includes(name))
+          .map(({name, screen}) => (
+            <Tab key={name} isSelected={name === selectedName}>
+              {screen}
+            </Tab>
+          ))}
+      </ScreenContainer>
       <TabBar
         tabs={tabs.map((tab) => ({...tab, hasBadge: tab.name === 'settings' && isAdmin && pendingMemberCount > 0}))}
         selectedName={selectedName}
@@ -49,4 +67,4 @@ export function HomeScreen({navigation, route}) {
   );
 }
 
-const styles = StyleSheet.create({visible: {flex: 1}, hidden: {display: 'none'}});
+const styles = StyleSheet.create({fill: {flex: 1}});

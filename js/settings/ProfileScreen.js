@@ -36,7 +36,14 @@ export function ProfileScreen({navigation}) {
   async function leaveClinic() {
     const unsentWarning = pendingCount > 0 ? ` ${t('account:unsentChangesLost', {count: pendingCount})}` : '';
     const title = t('profile.leaveTitle', {clinicName: clinic.name});
-    if (await confirm({title, message: t('profile.leaveMessage') + unsentWarning, confirmLabel: t('profile.leave'), isDestructive: true})) {
+    if (
+      await confirm({
+        title,
+        message: t('profile.leaveMessage') + unsentWarning,
+        confirmLabel: t('profile.leave'),
+        isDestructive: true,
+      })
+    ) {
       endMembership.mutate();
     }
   }
@@ -58,13 +65,28 @@ export function ProfileScreen({navigation}) {
         </Stack>
         <CardList>
           <ListRow icon="account-edit-outline" title={t('profile.changeName')} onPress={editName} />
-          {user.hasPassword && <ListRow icon="form-textbox-password" title={t('account:changePassword.title')} onPress={() => navigation.navigate('ChangePassword')} />}
-          <ListRow icon="cellphone-key" title={t('account:devices.title')} onPress={() => navigation.navigate('DeviceSessions')} />
+          {user.hasPassword && (
+            <ListRow
+              icon="form-textbox-password"
+              title={t('account:changePassword.title')}
+              onPress={() => navigation.navigate('ChangePassword')}
+            />
+          )}
+          <ListRow
+            icon="cellphone-key"
+            title={t('account:devices.title')}
+            onPress={() => navigation.navigate('DeviceSessions')}
+          />
         </CardList>
         <Section title={t('profile.leaveSection')}>
           <CardList>
             <ListRow isDestructive icon="exit-run" title={t('profile.leave')} onPress={leaveClinic} />
-            <ListRow isDestructive icon="trash-can-outline" title={t('account:deleteAccount.title')} onPress={() => navigation.navigate('DeleteAccount')} />
+            <ListRow
+              isDestructive
+              icon="trash-can-outline"
+              title={t('account:deleteAccount.title')}
+              onPress={() => navigation.navigate('DeleteAccount')}
+            />
           </CardList>
         </Section>
       </ScrollBody>

@@ -8,10 +8,19 @@ export function SyncStatusRow() {
   const {t} = useTranslation('settings');
   const {clock} = useServices();
   const {isOnline, pendingCount, lastSyncAt} = useSyncStatus();
-  const subtitle = lastSyncAt ? t('sync.lastSync', {when: formatTimeOrDate(lastSyncAt, clock.now())}) : t('sync.neverSynced');
+  const subtitle = lastSyncAt
+    ? t('sync.lastSync', {when: formatTimeOrDate(lastSyncAt, clock.now())})
+    : t('sync.neverSynced');
 
   if (pendingCount > 0) {
-    return <ListRow icon="cloud-upload-outline" tone="info" title={t('sync.pending', {count: pendingCount})} subtitle={subtitle} />;
+    return (
+      <ListRow
+        icon="cloud-upload-outline"
+        tone="info"
+        title={t('sync.pending', {count: pendingCount})}
+        subtitle={subtitle}
+      />
+    );
   }
   if (!isOnline) {
     return <ListRow icon="cloud-off-outline" tone="neutral" title={t('sync.offline')} subtitle={subtitle} />;

@@ -80,7 +80,7 @@ describe('SignInScreen', () => {
     expect(getSessionStatus()).toBe('signedIn');
   });
 
-  test('shows no error when the Apple sheet is canceled', async () => {
+  test('shows no error when the Apple sheet is cancelled', async () => {
     const {submitForm, services} = await renderSignedOut(SignInScreen, {
       'POST /auth/apple/nonce': () => [200, {nonce: 'nonce-1'}],
     });

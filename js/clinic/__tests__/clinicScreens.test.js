@@ -31,7 +31,10 @@ describe('onboarding', () => {
   test('activates a pending membership when the server reports its approval', async () => {
     const session = {account: createTestAccount({state: 'pending'})};
 
-    const view = await renderScreen(AwaitingApprovalScreen, {session, api: {'GET /me': () => [200, createTestAccount()]}});
+    const view = await renderScreen(AwaitingApprovalScreen, {
+      session,
+      api: {'GET /me': () => [200, createTestAccount()]},
+    });
 
     expect(getMembership(view).state).toBe('active');
   });
@@ -39,14 +42,20 @@ describe('onboarding', () => {
   test('tells the user when their request was declined', async () => {
     const session = {account: createTestAccount({state: 'pending'})};
 
-    await renderScreen(AwaitingApprovalScreen, {session, api: {'GET /me': () => [200, SESSION_WITHOUT_CLINIC.account]}});
+    await renderScreen(AwaitingApprovalScreen, {
+      session,
+      api: {'GET /me': () => [200, SESSION_WITHOUT_CLINIC.account]},
+    });
 
     expect(screen.getByText('Your request to join Northgate O&P was declined.')).toBeOnTheScreen();
   });
 
   test('clears an ended membership so that the user can join another clinic', async () => {
     const session = {account: createTestAccount({state: 'removed'})};
-    const view = await renderScreen(MembershipEndedScreen, {session, api: {'DELETE /membership': () => [200, SESSION_WITHOUT_CLINIC.account]}});
+    const view = await renderScreen(MembershipEndedScreen, {
+      session,
+      api: {'DELETE /membership': () => [200, SESSION_WITHOUT_CLINIC.account]},
+    });
 
     await pressElement(view, 'button', 'Join or create a clinic');
 

@@ -12,7 +12,11 @@ export function LabCodeSection({clinicId}) {
   }
   return (
     <Section title={t('fields.labCode')}>
-      <CodeCard code={clinic.labCode} message={t('labs.ownCodeMessage')} shareText={t('labs.shareText', {labName: clinic.name, labCode: clinic.labCode})} />
+      <CodeCard
+        code={clinic.labCode}
+        message={t('labs.ownCodeMessage')}
+        shareText={t('labs.shareText', {labName: clinic.name, labCode: clinic.labCode})}
+      />
     </Section>
   );
 }

@@ -7,5 +7,9 @@ function sortByLabName(labLinks) {
 }
 
 export function useActiveLabLinks() {
-  return useSqlQuery({types: ['labLink'], sql: 'SELECT data FROM lab_links WHERE unlinked_at IS NULL', select: sortByLabName});
+  return useSqlQuery({
+    types: ['labLink'],
+    sql: 'SELECT data FROM lab_links WHERE unlinked_at IS NULL',
+    select: sortByLabName,
+  });
 }

@@ -42,7 +42,11 @@ export function MemberSheet({member, onClose}) {
   const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
   const name = member.displayName;
   const isStale = ['status_conflict', 'not_found'].includes(mutation.error?.code);
-  const errorBanner = isStale ? <Banner tone="error" message={t('members.stale')} /> : <ErrorBanner error={mutation.error} />;
+  const errorBanner = isStale ? (
+    <Banner tone="error" message={t('members.stale')} />
+  ) : (
+    <ErrorBanner error={mutation.error} />
+  );
 
   /** Returns the props of a button that sends memberRequest, then closes the sheet and reports the result. */
   function createActionProps(action, memberRequest) {

@@ -7,7 +7,10 @@ const MEMBERS_QUERY_KEY = 'serverMembers';
 const INVITE_CODE_QUERY_KEY = ['inviteCode'];
 
 export function usePendingMemberCount() {
-  const {data} = useSqlQuery({types: ['member'], sql: "SELECT COUNT(*) AS member_count FROM members WHERE state = 'pending'"});
+  const {data} = useSqlQuery({
+    types: ['member'],
+    sql: "SELECT COUNT(*) AS member_count FROM members WHERE state = 'pending'",
+  });
   return data?.[0].memberCount ?? 0;
 }
 
@@ -41,7 +44,12 @@ export function useMemberMutation(memberId) {
 
 export function useInviteCode() {
   const request = useApiRequest();
-  return useQuery({queryKey: INVITE_CODE_QUERY_KEY, queryFn: async () => (await request('get', '/clinic')).inviteCode, staleTime: 0, gcTime: 0});
+  return useQuery({
+    queryKey: INVITE_CODE_QUERY_KEY,
+    queryFn: async () => (await request('get', '/clinic')).inviteCode,
+    staleTime: 0,
+    gcTime: 0,
+  });
 }
 
 export function useReplaceInviteCode() {

@@ -33,20 +33,39 @@ export function AwaitingApprovalScreen() {
   });
 
   async function handleWithdraw() {
-    const options = {title: t('approval.withdrawTitle'), message: t('approval.withdrawMessage'), confirmLabel: t('approval.withdraw'), cancelLabel: t('approval.keepWaiting')};
+    const options = {
+      title: t('approval.withdrawTitle'),
+      message: t('approval.withdrawMessage'),
+      confirmLabel: t('approval.withdraw'),
+      cancelLabel: t('approval.keepWaiting'),
+    };
     if (await confirm({...options, isDestructive: true})) {
       endMembership.mutate();
     }
   }
 
   return (
-    <Screen leading="none" actions={<OnboardingMenu />} footer={<Button variant="secondary" label={t('approval.withdraw')} isLoading={endMembership.isPending} onPress={handleWithdraw} />}>
+    <Screen
+      leading="none"
+      actions={<OnboardingMenu />}
+      footer={
+        <Button
+          variant="secondary"
+          label={t('approval.withdraw')}
+          isLoading={endMembership.isPending}
+          onPress={handleWithdraw}
+        />
+      }>
       {error && (
         <Inset>
           <Banner tone="neutral" icon="cloud-off-outline" message={getErrorMessage(getApiError(error))} />
         </Inset>
       )}
-      <EmptyState icon="account-clock-outline" title={t('approval.title')} message={t('approval.message', {clinicName: clinic?.name})} />
+      <EmptyState
+        icon="account-clock-outline"
+        title={t('approval.title')}
+        message={t('approval.message', {clinicName: clinic?.name})}
+      />
     </Screen>
   );
 }

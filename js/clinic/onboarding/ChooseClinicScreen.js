@@ -12,8 +12,18 @@ export function ChooseClinicScreen({navigation}) {
       <ScrollBody gap={16}>
         <PageIntro title={t('choose.title')} message={t('choose.message')} />
         <CardList>
-          <ListRow icon="account-multiple-plus-outline" title={t('choose.joinTitle')} subtitle={t('choose.joinMessage')} onPress={() => navigation.navigate('JoinClinic')} />
-          <ListRow icon="hospital-building" title={t('choose.createTitle')} subtitle={t('choose.createMessage')} onPress={() => navigation.navigate('CreateClinic')} />
+          <ListRow
+            icon="account-multiple-plus-outline"
+            title={t('choose.joinTitle')}
+            subtitle={t('choose.joinMessage')}
+            onPress={() => navigation.navigate('JoinClinic')}
+          />
+          <ListRow
+            icon="hospital-building"
+            title={t('choose.createTitle')}
+            subtitle={t('choose.createMessage')}
+            onPress={() => navigation.navigate('CreateClinic')}
+          />
         </CardList>
         <Text variant="caption" color="secondaryText" align="center">
           {t('choose.signedInAs', {email: user?.email})}

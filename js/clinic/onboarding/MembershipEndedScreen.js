@@ -9,8 +9,18 @@ export function MembershipEndedScreen() {
   const {clinic} = useSession();
   const endMembership = useEndMembership();
   return (
-    <Screen leading="none" actions={<OnboardingMenu />} footer={<Button label={t('ended.submit')} isLoading={endMembership.isPending} onPress={() => endMembership.mutate()} />}>
-      <EmptyState icon="account-off-outline" tone="neutral" title={t('ended.title', {clinicName: clinic?.name})} message={t('ended.message')} />
+    <Screen
+      leading="none"
+      actions={<OnboardingMenu />}
+      footer={
+        <Button label={t('ended.submit')} isLoading={endMembership.isPending} onPress={() => endMembership.mutate()} />
+      }>
+      <EmptyState
+        icon="account-off-outline"
+        tone="neutral"
+        title={t('ended.title', {clinicName: clinic?.name})}
+        message={t('ended.message')}
+      />
     </Screen>
   );
 }

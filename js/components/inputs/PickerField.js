@@ -30,7 +30,8 @@ export function PickerField({text, placeholder, icon = 'chevron-down', onPress, 
         </Touchable>
         {isClearable && (
           <IconButton
-            icon="close-circle" iconSize={18}
+            icon="close-circle"
+            iconSize={18}
             label={t('fields.clearField', {label})}
             color="secondaryText"
             onPress={onClear}

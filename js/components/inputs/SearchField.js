@@ -34,7 +34,8 @@ export function SearchField({value, onChangeText, placeholder, ...inputProps}) {
       />
       {value ? (
         <IconButton
-          icon="close-circle" iconSize={18}
+          icon="close-circle"
+          iconSize={18}
           label={t('fields.clearSearch')}
           color="secondaryText"
           onPress={() => onChangeText('')}

@@ -51,7 +51,9 @@ export function ScreenHeader({title, subtitle, leading = 'back', onLeadingPress,
           </Text>
         ) : null}
       </View>
-      <View style={styles.actions} onLayout={(event) => setActionsWidth(event.nativeEvent.layout.width)}>{actions}</View>
+      <View style={styles.actions} onLayout={(event) => setActionsWidth(event.nativeEvent.layout.width)}>
+        {actions}
+      </View>
     </View>
   );
 }

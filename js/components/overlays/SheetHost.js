@@ -15,7 +15,8 @@ export function SheetHost({children}) {
   return (
     <RegisterSheetContext.Provider value={registerSheet}>
       <Portal.Host>
-        <View aria-hidden={openSheetCount > 0} style={layoutStyles.fill}>
+        {/* Without collapsable={false}, a change of aria-hidden reparents the native children. */}
+        <View collapsable={false} aria-hidden={openSheetCount > 0} style={layoutStyles.fill}>
           {children}
         </View>
       </Portal.Host>

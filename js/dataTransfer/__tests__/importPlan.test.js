@@ -77,7 +77,9 @@ describe('file layout', () => {
 test('reports increasing progress up to 1', async () => {
   const fractions = [];
 
-  await planImport([HEADER, ...range(1500).map((index) => `Given,Family${index},1950-01-02,`)], {onProgress: (fraction) => fractions.push(fraction)});
+  await planImport([HEADER, ...range(1500).map((index) => `Given,Family${index},1950-01-02,`)], {
+    onProgress: (fraction) => fractions.push(fraction),
+  });
 
   expect(fractions).toEqual([0.2, expect.closeTo(0.73), 1]);
 });

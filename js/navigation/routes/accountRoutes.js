@@ -11,8 +11,18 @@ import {MembershipEndedScreen} from '../../clinic/onboarding/MembershipEndedScre
 
 /** The stack screens of each access state before Home. The first screen of each is its initial route. */
 export const routesByAccessState = {
-  signedOut: {SignIn: SignInScreen, CreateAccount: CreateAccountScreen, ForgotPassword: ForgotPasswordScreen, ResetPassword: ResetPasswordScreen},
-  noMembership: {ChooseClinic: ChooseClinicScreen, JoinClinic: JoinClinicScreen, CreateClinic: CreateClinicScreen, DeleteAccount: DeleteAccountScreen},
+  signedOut: {
+    SignIn: SignInScreen,
+    CreateAccount: CreateAccountScreen,
+    ForgotPassword: ForgotPasswordScreen,
+    ResetPassword: ResetPasswordScreen,
+  },
+  noMembership: {
+    ChooseClinic: ChooseClinicScreen,
+    JoinClinic: JoinClinicScreen,
+    CreateClinic: CreateClinicScreen,
+    DeleteAccount: DeleteAccountScreen,
+  },
   pending: {AwaitingApproval: AwaitingApprovalScreen, DeleteAccount: DeleteAccountScreen},
   removed: {MembershipEnded: MembershipEndedScreen, DeleteAccount: DeleteAccountScreen},
 };

@@ -10,7 +10,9 @@ function createAccountWithUser(userFields) {
 }
 
 test('shows the changed name', async () => {
-  const view = await renderScreen(ProfileScreen, {api: {'PATCH /me': (userFields) => [200, createAccountWithUser(userFields)]}});
+  const view = await renderScreen(ProfileScreen, {
+    api: {'PATCH /me': (userFields) => [200, createAccountWithUser(userFields)]},
+  });
 
   await pressElement(view, 'button', 'Change name');
   await enterText(view, 'Your name', 'Dana Okafor');
@@ -26,7 +28,10 @@ test('offers no password change to an Apple account', async () => {
 });
 
 test('explains that the last admin cannot leave', async () => {
-  const view = await renderScreen(ProfileScreen, {role: 'admin', api: {'DELETE /membership': () => [409, {code: 'last_admin'}]}});
+  const view = await renderScreen(ProfileScreen, {
+    role: 'admin',
+    api: {'DELETE /membership': () => [409, {code: 'last_admin'}]},
+  });
 
   await pressElement(view, 'button', 'Leave clinic');
   await pressElement(view, 'button', 'Leave clinic');
