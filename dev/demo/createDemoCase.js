@@ -1,5 +1,6 @@
 const {randomUUID} = require('crypto');
 const moment = require('moment');
+const {createDemoScan} = require('./createDemoScan');
 
 // demoCases.json gives dates as offsets from today, so the data looks current whenever it is loaded.
 
@@ -12,11 +13,13 @@ function resolveDelivery({day, time, ...fields}) {
   return {...fields, scheduledAt: resolveTime({day, time}).toISOString()};
 }
 
-async function createDemoOrder({practice, lab}, evaluation, {dueDay, delivery, comments = [], ...fields}) {
+async function createDemoOrder({practice, lab}, evaluation, {dueDay, hasScan, delivery, comments = [], ...fields}) {
+  const scanIds = hasScan ? [(await createDemoScan(practice.clinician, evaluation)).id] : [];
   const order = await practice.createOrder({
     ...fields,
     lab,
     evaluation,
+    scanIds,
     dueDate: resolveTime({day: dueDay}).format('YYYY-MM-DD'),
     delivery: delivery && resolveDelivery(delivery),
   });

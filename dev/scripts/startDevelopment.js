@@ -1,5 +1,8 @@
 // `npm run dev`: starts the server, the browser preview and Metro, and loads the demo data once.
 const {parseArgs} = require('util');
+
+// The demo scan comes from the fake scanner, which is written for the app's bundlers.
+require('@babel/register')({only: ['dev/fakes']});
 const {DEMO_LOGINS, DEMO_PASSWORD} = require('../demo/demoLogins');
 const {loadDemoData} = require('../demo/loadDemoData');
 const {checkPortIsFree, checkServerPrerequisites} = require('./stack/prerequisites');
