@@ -296,8 +296,8 @@ components:
     Order:
       type: object
       description: >-
-        A lab's copy has null patientId, evaluationId, catalogItemId, createdBy and sourceOrderId, empty options,
-        billingCodes and remakeReason, and adds practice.
+        A lab's copy has null patientId, evaluationId, catalogItemId, createdBy and sourceOrderId, empty options
+        and billingCodes, and adds practice.
       additionalProperties: false
       required:
         [

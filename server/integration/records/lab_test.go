@@ -47,7 +47,7 @@ func TestLabFeedHoldsNoPatientEvaluationBillingOrDeliveryData(t *testing.T) {
 	}))
 	updateEvaluation(t, f, object{"notes": marker})
 	orderID := f.CreateDraft(t, object{
-		"scanIds": []uuid.UUID{f.CreateUploadedScan(t)}, "remakeReason": marker,
+		"scanIds":      []uuid.UUID{f.CreateUploadedScan(t)},
 		"billingCodes": []object{{"code": marker, "description": marker, "quantity": 1, "side": "left"}},
 	})
 	f.Practice.Create(t, "addComment", object{"orderId": orderID, "body": marker})
@@ -66,6 +66,15 @@ func TestLabFeedHoldsNoPatientEvaluationBillingOrDeliveryData(t *testing.T) {
 	for _, forbidden := range []string{marker, "2017-11-01", f.PatientID.String(), f.EvaluationID.String(), deliveryID.String()} {
 		assert.NotContains(t, labFeed, forbidden)
 	}
+}
+
+func TestLabReceivesTheReasonForARemake(t *testing.T) {
+	f := createFixture(t)
+	remake := object{"sourceOrderId": f.SubmitOrder(t, nil), "sourceKind": "remake", "remakeReason": "Cracked at the ankle"}
+
+	orderID := f.SubmitOrder(t, remake)
+
+	assert.Subset(t, f.Lab.GetRecord(t, orderID), remake.With(object{"sourceOrderId": nil}))
 }
 
 func TestCommentsReachBothClinicsWithTheirAuthors(t *testing.T) {

@@ -2,9 +2,12 @@ package records_test
 
 import (
 	"context"
+	"log/slog"
 	"sync"
+	"sync/atomic"
 	"testing"
 
+	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
@@ -69,6 +72,39 @@ func TestRotatedEpochResetsThePull(t *testing.T) {
 
 	assert.True(t, page.IsReset)
 	assert.NotEmpty(t, page.Changes)
+}
+
+func TestCursorCannotPassAnUncommittedWrite(t *testing.T) {
+	f := createIsolatedFixture(t)
+	submit := f.Practice.NewMutation(t, "submitOrder", f.CreateDraft(t, nil), nil)
+	f.Lab.Pull(t)
+	feed, slowRecordID := changefeed.New(f.Server.DB, nil, slog.New(slog.DiscardHandler)), uuid.New()
+	var (
+		laterWrite  sync.WaitGroup
+		isCommitted atomic.Bool
+	)
+
+	// The slow write numbers its row in the lab's feed. The lab pulls once a later write has committed or is blocked.
+	require.NoError(t, feed.Transact(t.Context(), nil, func(tx *changefeed.Transaction) error {
+		tx.Delete(f.Lab.ClinicID, changefeed.TypeOrder, slowRecordID)
+		require.NoError(t, tx.Flush())
+		laterWrite.Go(func() {
+			f.Practice.RequireApplied(t, submit)
+			isCommitted.Store(true)
+		})
+		require.Eventually(t, func() bool { return isCommitted.Load() || hasBlockedQuery(f) }, apptest.WaitTimeout, apptest.PollInterval)
+		f.Lab.Pull(t)
+		return nil
+	}))
+	laterWrite.Wait()
+
+	assert.Contains(t, f.Lab.PullPage(t, f.Lab.Cursor).Changes, recordtest.Change{Type: "order", ID: slowRecordID})
+}
+
+func hasBlockedQuery(f *recordtest.Fixture) bool {
+	var blockedCount int64
+	query := f.Server.DB.Table("pg_stat_activity").Where("datname = current_database() AND wait_event_type = 'Lock'")
+	return query.Count(&blockedCount).Error == nil && blockedCount > 0
 }
 
 func TestPullDuringConcurrentWritesMissesNoRecord(t *testing.T) {

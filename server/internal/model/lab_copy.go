@@ -35,6 +35,7 @@ func (order Order) GetLabCopy(practice Clinic) OrderPayload {
 			TrackingNumber:    order.TrackingNumber,
 			BillingCodes:      []payload.BillingLine{},
 			SourceKind:        order.SourceKind,
+			RemakeReason:      order.RemakeReason,
 			CreatedAt:         order.CreatedAt,
 			UpdatedAt:         order.UpdatedAt,
 		},
