@@ -119,6 +119,25 @@ test('a changed password signs in', async ({practice, openDevice}) => {
   await expect(secondPage.getByRole('heading', {name: 'Orders', exact: true})).toBeVisible();
 });
 
+test('a mailed code resets the password and signs in', async ({practice, openDevice}) => {
+  const {email, http} = practice.clinician;
+  const fetchResetCode = async () => {
+    const {data} = await http.get('/dev/mail', {params: {to: email}});
+    return data.messages.at(-1)?.text.match(/\b\d{8}\b/)?.[0];
+  };
+  const page = await openDevice();
+  await page.getByRole('textbox', {name: 'Email'}).fill(email);
+  await clickButton(page, 'Forgot password?');
+  await clickButton(page, 'Email me a code');
+  await expect.poll(fetchResetCode).toBeDefined();
+
+  await page.getByRole('textbox', {name: 'Code'}).fill(await fetchResetCode());
+  await page.getByRole('textbox', {name: 'New password'}).fill(NEW_PASSWORD);
+  await clickButton(page, 'Set password and sign in');
+
+  await expect(page.getByRole('tab', {name: 'Orders'})).toBeVisible();
+});
+
 test('signing out another device ends its session', async ({practice, openDevice}) => {
   const {clinician} = practice;
   const page = await openDevice(clinician);

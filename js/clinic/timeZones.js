@@ -21,11 +21,18 @@ export function formatTimeZone(timeZone) {
   return timeZone.split('/').at(-1).replaceAll('_', ' ');
 }
 
+/** "1:54 AM · Eastern Standard Time" */
+function formatZoneTime(instant, timeZone) {
+  return instant
+    .toLocaleTimeString('en-US', {timeZone, hour: 'numeric', minute: '2-digit', timeZoneName: 'long'})
+    .replace(/([AP]M)\s/, '$1 · ');
+}
+
 /** Returns select options for savedTimeZone, the device's zone and the common zones, each with its time at now. */
 export function createTimeZoneOptions(savedTimeZone, now) {
   return uniq([savedTimeZone, getDeviceTimeZone(), ...COMMON_TIME_ZONES]).map((timeZone) => ({
     value: timeZone,
     label: formatTimeZone(timeZone),
-    description: now.toLocaleTimeString('en-US', {timeZone, hour: 'numeric', minute: '2-digit', timeZoneName: 'long'}),
+    description: formatZoneTime(now, timeZone),
   }));
 }
