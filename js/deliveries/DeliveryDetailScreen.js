@@ -19,7 +19,7 @@ function DeliveryDetail({delivery, clinic}) {
   const {showError} = useSnackbar();
   const runAction = useAsyncAction(showError);
   const {canEndDelivery, failDelivery, cancelDelivery} = useDeliveryCommands(delivery);
-  const openRoute = (routeName) => navigation.push(routeName, {orderId: delivery.orderId, deliveryId: delivery.id});
+  const openRoute = (routeName) => navigation.navigate(routeName, {orderId: delivery.orderId, deliveryId: delivery.id});
   const menuItems = [
     {label: t('failure.action'), icon: 'calendar-alert', onPress: () => runAction(failDelivery)},
     {

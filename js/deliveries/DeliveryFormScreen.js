@@ -33,7 +33,7 @@ function DeliveryForm({order, latestDelivery, deliveryId}) {
   const failedDelivery = latestDelivery?.state === 'failed' ? latestDelivery : null;
   const canSave = deliveryId ? delivery?.state === 'scheduled' : canPerform('scheduleDelivery');
   const form = useForm({
-    resolver: zodResolver(createDeliverySchema(() => clock.now())),
+    resolver: zodResolver(createDeliverySchema(() => clock.now(), delivery?.scheduledAt)),
     defaultValues: delivery
       ? toDeliveryFormValues(delivery)
       : createDeliveryFormValues({recipient: formatPatientName(patient), failedDelivery, now: clock.now()}),

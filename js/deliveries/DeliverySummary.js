@@ -50,7 +50,7 @@ export function DeliverySummary({delivery, clinic}) {
           icon="account-outline"
           title={formatPatientName(patient)}
           subtitle={patient.phone}
-          onPress={() => navigation.push('PatientDetail', {patientId: patient.id})}
+          onPress={() => navigation.navigate('PatientDetail', {patientId: patient.id})}
         />
         <ListRow
           icon={getBodyRegionIcon(order.snapshot?.bodyRegion)}

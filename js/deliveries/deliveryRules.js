@@ -10,7 +10,7 @@ export const LOCATION_ICONS = {clinic: 'hospital-building', home: 'home-outline'
 const DEFAULT_TIME = '10:00';
 
 /** Returns the instant of a calendar date and an HH:mm time, with the device's UTC offset on that date. */
-export function combineDateAndTime(date, time) {
+function combineDateAndTime(date, time) {
   return moment(`${date}T${time}`).toISOString();
 }
 
@@ -22,8 +22,11 @@ export function findDeliveryWindowError(scheduledAt, now) {
   return moment(scheduledAt).isAfter(moment.utc(now).add(MAX_DAYS_AHEAD, 'days')) ? 'tooFar' : null;
 }
 
-/** Returns the schema that converts the form's values into a delivery payload. getNow is read at each validation. */
-export function createDeliverySchema(getNow) {
+/**
+ * Returns the schema that converts the form's values into a delivery payload. getNow is read at each validation.
+ * bookedInstant, the time that a delivery already has, stays valid after it has passed.
+ */
+export function createDeliverySchema(getNow, bookedInstant) {
   return z
     .object({
       date: z.string(),
@@ -36,7 +39,8 @@ export function createDeliverySchema(getNow) {
     .superRefine(({date, time, locationType, address}, context) => {
       const addIssue = (field, key) =>
         context.addIssue({code: 'custom', path: [field], message: `deliveries:errors.${key}`});
-      const windowError = findDeliveryWindowError(combineDateAndTime(date, time), getNow());
+      const scheduledAt = combineDateAndTime(date, time);
+      const windowError = scheduledAt !== bookedInstant && findDeliveryWindowError(scheduledAt, getNow());
       if (windowError) {
         addIssue(date === toCalendarDate(getNow()) ? 'time' : 'date', windowError);
       }
@@ -64,12 +68,12 @@ export function toDeliveryFormValues({scheduledAt, locationType, address, recipi
   };
 }
 
-/** Returns the values for a new delivery: tomorrow morning, at the place of the failed delivery or at the clinic. */
+/** Returns the values for a new delivery: tomorrow morning, at the failed delivery's location or at the clinic. */
 export function createDeliveryFormValues({recipient, failedDelivery, now}) {
-  const place = failedDelivery
+  const details = failedDelivery
     ? toDeliveryFormValues(failedDelivery)
     : {locationType: 'clinic', address: '', recipient, note: ''};
-  return {...place, date: addCalendarDays(now, 1), time: DEFAULT_TIME};
+  return {...details, date: addCalendarDays(now, 1), time: DEFAULT_TIME};
 }
 
 /** Returns the street address of a delivery, which is the clinic's for a delivery there. */

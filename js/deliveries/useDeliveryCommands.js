@@ -22,11 +22,11 @@ export function useDeliveryCommands(delivery) {
       maxLength: fieldLimits.FailDeliveryInput.failReason.maxLength,
       multiline: true,
       onSubmit: (failReason) =>
-        runTransition('failDelivery', {
+        runTransition('failDelivery', (batch) => ({
           payload: {deliveryId, failReason},
           note: failReason,
-          changes: createChanges({state: 'failed', failReason}),
-        }),
+          changes: createChanges({state: 'failed', failReason, completedAt: batch.now}),
+        })),
     });
     if (reason) {
       navigation.popTo('OrderDetail', {orderId: delivery.orderId});

@@ -26,7 +26,7 @@ export function OrderListItem({order}) {
   const warning = formatWarning(order, now, t);
   const isRush = order.isRush && AWAITING_FABRICATION_STATUSES.includes(order.status);
   const openOrder = () =>
-    navigation.push(order.status === 'draft' ? 'OrderEditor' : 'OrderDetail', {orderId: order.id});
+    navigation.navigate(order.status === 'draft' ? 'OrderEditor' : 'OrderDetail', {orderId: order.id});
 
   return (
     <Touchable onPress={openOrder} style={styles.row}>

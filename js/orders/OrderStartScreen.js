@@ -1,5 +1,6 @@
 import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useCatalogItems} from '../catalog/catalogQueries';
 import {Button, CardList, QueryState, Screen, ScrollBody, Section} from '../components';
 import {usePatientEvaluations} from '../evaluations/evaluationQueries';
 import {EvaluationRow} from '../evaluations/EvaluationRow';
@@ -12,6 +13,7 @@ export function OrderStartScreen({navigation, route}) {
   const {patientId} = route.params;
   const {data: patient} = usePatient(patientId);
   const query = usePatientEvaluations(patientId);
+  const {data: catalogItems = []} = useCatalogItems();
   const hasNoEvaluations = query.data?.length === 0;
 
   useEffect(() => {
@@ -21,7 +23,8 @@ export function OrderStartScreen({navigation, route}) {
   }, [hasNoEvaluations, navigation, patientId]);
 
   function openEvaluation({id, status, catalogItemIds}) {
-    if (status === 'complete' && catalogItemIds.length === 1) {
+    const isOrderable = catalogItems.some((item) => item.id === catalogItemIds[0] && !item.archivedAt);
+    if (status === 'complete' && catalogItemIds.length === 1 && isOrderable) {
       navigation.replace('OrderEditor', {evaluationId: id, catalogItemId: catalogItemIds[0]});
     } else {
       navigation.replace('Evaluation', {evaluationId: id});

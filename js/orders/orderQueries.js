@@ -52,7 +52,7 @@ export function useLatestDelivery(orderId) {
   return useSqlQuery({
     types: ['delivery'],
     sql: `SELECT data, is_pending FROM deliveries WHERE order_id = ? AND state <> 'cancelled'
-          ORDER BY state = 'scheduled' DESC, state = 'delivered' DESC, scheduled_at DESC LIMIT 1`,
+          ORDER BY state = 'scheduled' DESC, state = 'delivered' DESC, json_extract(data, '$.completedAt') DESC LIMIT 1`,
     params: [orderId],
     select: (rows) => rows[0] ?? null,
   });

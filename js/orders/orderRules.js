@@ -1,9 +1,13 @@
+import findLast from 'lodash/findLast';
 import moment from 'moment';
 import orderTransitions from '../api/generated/orderTransitions.json';
 import {countCalendarDays, toCalendarDate} from '../utilities/dates';
 
 /** The statuses in which the fabricator still owes the device, so that a past due date makes the order late. */
 export const AWAITING_FABRICATION_STATUSES = ['submitted', 'in_fabrication'];
+
+/** A pull-back or a return clears the fabricator's promise and shipment. */
+export const EMPTY_FABRICATION_FIELDS = {promisedDate: null, carrier: '', trackingNumber: ''};
 
 const MEASUREMENT_AGE_LIMIT_DAYS = 90;
 const LAST_BUSINESS_WEEKDAY = 5;
@@ -31,6 +35,12 @@ export function getStageStatus(order) {
 
 export function isOrderOpen(order) {
   return order.status !== 'delivered' && order.status !== 'cancelled';
+}
+
+/** Returns whether the order's latest delivery failed, and the device has not been back to the fabricator since. */
+export function hasUnresolvedFailure(delivery, timeline) {
+  const latestEvent = findLast(timeline, ({action}) => action === 'failDelivery' || action === 'returnOrder');
+  return delivery?.state === 'failed' && latestEvent?.action !== 'returnOrder';
 }
 
 export function countLateDays(order, now) {

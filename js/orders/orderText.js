@@ -32,6 +32,11 @@ export function formatHoldReason({problem, holdReason}, t) {
   return [problem && t(`orders:problems.${problem}`), holdReason].filter(Boolean).join(': ');
 }
 
+/** Returns the i18next options that select a text's `_ownFabricator` form when no lab on Trimline has the order. */
+export function getFabricatorContext(order) {
+  return {context: order.fabricatorId ? 'ownFabricator' : undefined};
+}
+
 /** "M.A." */
 export function formatDottedInitials(initials) {
   return Array.from(initials, (letter) => `${letter}.`).join('');

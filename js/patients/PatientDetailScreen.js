@@ -38,7 +38,7 @@ export function PatientDetailScreen({navigation, route, children}) {
           <Button
             label={t('detail.newEvaluation')}
             icon="plus"
-            onPress={() => navigation.push('Evaluation', {patientId})}
+            onPress={() => navigation.navigate('Evaluation', {patientId})}
           />
         )
       }>

@@ -60,7 +60,7 @@ function PatientForm({navigation, patient, nextRoute = 'PatientDetail'}) {
 
   function openDuplicate(duplicate) {
     setDuplicates([]);
-    navigation.push('PatientDetail', {patientId: duplicate.id});
+    navigation.navigate('PatientDetail', {patientId: duplicate.id});
   }
 
   const submitWith = (handler) => () => runAction(form.handleSubmit(handler));

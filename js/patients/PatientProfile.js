@@ -27,7 +27,7 @@ export function PatientProfile({patient}) {
     {
       label: t('common:actions.edit'),
       icon: 'pencil-outline',
-      onPress: () => navigation.push('PatientForm', {patientId: patient.id}),
+      onPress: () => navigation.navigate('PatientForm', {patientId: patient.id}),
     },
   ].filter(Boolean);
 

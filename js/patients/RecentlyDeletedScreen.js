@@ -5,6 +5,7 @@ import {useSyncNow} from '../sync/syncHooks';
 import {useWrite} from '../sync/useWrite';
 import {countCalendarDays} from '../utilities/dates';
 import {useServices} from '../utilities/ServicesContext';
+import {useAsyncAction} from '../utilities/useAsyncAction';
 import {useDeletedPatients} from './patientQueries';
 import {formatPatientName, getPatientInitials} from './patientText';
 import {RETENTION_DAYS} from './useDeletePatient';
@@ -14,6 +15,7 @@ function DeletedPatientItem({patient}) {
   const {clock} = useServices();
   const write = useWrite();
   const {showSnackbar, showError} = useSnackbar();
+  const runAction = useAsyncAction(showError);
   const name = formatPatientName(patient);
   const remainingDayCount = RETENTION_DAYS - countCalendarDays(patient.deletedAt, clock.now());
 
@@ -32,7 +34,7 @@ function DeletedPatientItem({patient}) {
           label={t('recentlyDeleted.restore')}
           variant="secondary"
           size="small"
-          onPress={() => restorePatient().catch(showError)}
+          onPress={() => runAction(restorePatient)}
         />
       }>
       {patient.isPending && <PendingMark />}

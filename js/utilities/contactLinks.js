@@ -1,8 +1,11 @@
 import {Platform} from 'react-native';
 
-/** Keeps the leading "+" and the digits, and drops an extension such as "ext. 12". */
+/** Keeps the leading "+" and the digits, and drops a label such as "Cell:", an extension and further numbers. */
 function toDialString(phone) {
-  return phone.split(/[a-z]/i)[0].replace(/[^\d+]/g, '');
+  return phone
+    .replace(/^[^\d+]+/, '')
+    .split(/[a-z,;]/i)[0]
+    .replace(/[^\d+]/g, '');
 }
 
 export function createCallUrl(phone) {

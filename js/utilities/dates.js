@@ -4,7 +4,7 @@ import moment from 'moment';
  * A calendar date is a YYYY-MM-DD string and never passes through UTC. An instant is an ISO 8601 string or a Date.
  * The format functions accept either, and show instants in the device's time zone.
  */
-export const CALENDAR_DATE_FORMAT = 'YYYY-MM-DD';
+const CALENDAR_DATE_FORMAT = 'YYYY-MM-DD';
 
 /** Returns the calendar date of an instant in the device's time zone. */
 export function toCalendarDate(instant) {

@@ -7,6 +7,7 @@ import {DeliveryAgendaScreen} from '../DeliveryAgendaScreen';
 import {DeliveryCompletionScreen} from '../DeliveryCompletionScreen';
 import {DeliveryDetailScreen} from '../DeliveryDetailScreen';
 import {DeliveryFormScreen} from '../DeliveryFormScreen';
+import {SignaturePad} from '../proof/SignaturePad';
 
 const HELD_ORDER = {status: 'on_hold', statusBeforeHold: 'delivery_scheduled', holdReason: 'Insurance'};
 
@@ -60,6 +61,25 @@ describe('DeliveryFormScreen', () => {
 
     expect(await view.getOutbox()).toMatchObject([{type: 'saveDelivery', version: 2, payload: {note: 'Bring shoes'}}]);
   });
+
+  test('saves a note on a delivery whose time has passed', async () => {
+    const scheduledAt = '2027-01-11T14:00:00.000Z';
+    const view = await renderScheduledDelivery(DeliveryFormScreen, {delivery: {scheduledAt}});
+
+    await enterText(view, 'Note', 'Running late');
+    await pressElement(view, 'button', 'Save changes');
+
+    expect(await view.getOutbox()).toMatchObject([{type: 'saveDelivery', payload: {scheduledAt}}]);
+  });
+
+  test('waits for a patient that the first sync has not stored yet', async () => {
+    const {order, patient} = createTestOrderRecords({order: {status: 'ready'}});
+    const view = await renderScreen(DeliveryFormScreen, {records: [order], params: {orderId: order.id}});
+
+    await view.receiveRecords([patient]);
+
+    expect(screen.getByLabelText('Recipient')).toHaveDisplayValue('María Álvarez');
+  });
 });
 
 describe('DeliveryAgendaScreen', () => {
@@ -103,6 +123,16 @@ describe('DeliveryDetailScreen', () => {
       /^sms:5550100142.body=.*Thursday, January 14 at 10:00 AM/,
     );
   });
+
+  test('the text message announces no move after an edit that kept the time', async () => {
+    const overrides = {patient: {phone: '(555) 010-0142'}, delivery: {version: 2}};
+    const view = await renderScheduledDelivery(DeliveryDetailScreen, overrides);
+    const openUrl = jest.spyOn(view.services.links, 'openUrl');
+
+    await pressElement(view, 'button', /Text patient/);
+
+    expect(decodeURIComponent(openUrl.mock.calls[0][0])).toContain('is on Thursday, January 14');
+  });
 });
 
 describe('DeliveryCompletionScreen', () => {
@@ -122,6 +152,17 @@ describe('DeliveryCompletionScreen', () => {
     await pressElement(view, 'button', 'Confirm delivery');
 
     expect(screen.getByText(/sign in the box/)).toBeOnTheScreen();
+  });
+
+  test('clears the signature when the items change', async () => {
+    const view = await renderScheduledDelivery(DeliveryCompletionScreen);
+    await pressElement(view, 'radio', 'Patient');
+    await view.runOperation(() => screen.UNSAFE_getByType(SignaturePad).props.onChange('M0 0L9 9'));
+
+    await pressElement(view, 'button', 'Add code');
+    await pressElement(view, 'radio', /L1960/);
+
+    expect(screen.UNSAFE_getByType(SignaturePad).props.value).toBe('');
   });
 
   test('delivers a walk-in with one command', async () => {

@@ -30,12 +30,10 @@ export function ProofFields({form, order}) {
   const signer = useWatch({control, name: 'signer'});
   const {data: catalogItem} = useCatalogItem(order.catalogItemId);
 
-  /** A signature belongs to one person, so choosing another signer clears it. */
-  function changeSigner(onChange, value) {
-    if (value !== signer) {
-      onChange(value);
-      form.setValue('signaturePath', '');
-    }
+  /** A signature attests one signer and one list of items, so a change to either clears it. */
+  function changeSignedField(onChange, value) {
+    onChange(value);
+    form.setValue('signaturePath', '');
   }
 
   return (
@@ -48,7 +46,7 @@ export function ProofFields({form, order}) {
             label={t('proof.signer')}
             options={SIGNERS.map((option) => ({value: option, label: t(`proof.signers.${option}`)}))}
             value={value}
-            onChange={(option) => changeSigner(onChange, option)}
+            onChange={(option) => option !== value && changeSignedField(onChange, option)}
           />
         )}
       />
@@ -72,7 +70,7 @@ export function ProofFields({form, order}) {
             render={({value, onChange}) => (
               <BillingSection
                 lines={value}
-                onChange={onChange}
+                onChange={(lines) => changeSignedField(onChange, lines)}
                 suggestions={catalogItem?.billingCodes ?? []}
                 sides={listMeasurementSides(order.snapshot.bodyRegion, order.side)}
               />

@@ -1,5 +1,5 @@
 import {screen} from '@testing-library/react-native';
-import {createTestDelivery, createTestId} from '../../../dev/testing/fixtures';
+import {createTestDelivery, createTestId, createTestOrderEvent} from '../../../dev/testing/fixtures';
 import {createTestLabOrder, createTestOrderRecords} from '../../../dev/testing/orderFixtures';
 import {renderScreen} from '../../../dev/testing/renderScreen';
 import {enterText, pressElement} from '../../../dev/testing/userActions';
@@ -110,4 +110,67 @@ test('tells a lab that an order which left its feed was pulled back', async () =
   await renderScreen(OrderDetailScreen, {role: 'technician', params: {orderId: createTestId()}});
 
   expect(screen.getByText('This order was pulled back')).toBeOnTheScreen();
+});
+
+test('asks before it closes a sheet with a typed reason', async () => {
+  const view = await renderPracticeOrder({status: 'submitted'});
+  await pressElement(view, 'button', 'Put on hold');
+  await enterText(view, 'Reason', 'Waiting for the insurer');
+
+  await pressElement(view, 'button', 'Close');
+
+  expect(screen.getByRole('button', {name: 'Discard'})).toBeOnTheScreen();
+});
+
+test('a reorder links the scan that was added after submission', async () => {
+  const [submittedScanId, additionalScanId] = [createTestId(), createTestId()];
+  const order = {status: 'delivered', scanIds: [submittedScanId], additionalScanIds: [additionalScanId]};
+  const view = await renderPracticeOrder(order);
+
+  await pressElement(view, 'button', 'Order again');
+
+  expect(await view.getOutbox()).toMatchObject([{payload: {scanIds: [additionalScanId, submittedScanId]}}]);
+});
+
+test('omits the failed delivery notice once the device is back from the lab', async () => {
+  const view = await renderPracticeOrder({status: 'ready'}, {state: 'failed', failReason: 'Too tight'});
+
+  await view.receiveRecords([
+    createTestOrderEvent({orderId: view.order.id, action: 'returnOrder', toStatus: 'in_fabrication'}),
+  ]);
+
+  expect(screen.queryByText('The last delivery failed')).toBeNull();
+});
+
+test('shows the reason of the delivery that failed last, whatever its booked time', async () => {
+  const view = await renderPracticeOrder(
+    {status: 'ready'},
+    {
+      state: 'failed',
+      failReason: 'Away',
+      scheduledAt: '2027-01-20T18:00:00.000Z',
+      completedAt: '2027-01-05T18:00:00.000Z',
+    },
+  );
+
+  await view.receiveRecords([
+    createTestDelivery({
+      orderId: view.order.id,
+      state: 'failed',
+      failReason: 'Too tight',
+      scheduledAt: '2027-01-08T18:00:00.000Z',
+      completedAt: '2027-01-08T18:30:00.000Z',
+    }),
+  ]);
+
+  expect(screen.getByText('Too tight')).toBeOnTheScreen();
+});
+
+test('says that a fabricator without an account is not told of a cancellation', async () => {
+  const view = await renderPracticeOrder({status: 'submitted', labClinicId: null, fabricatorId: createTestId()});
+
+  await pressElement(view, 'button', 'More actions');
+  await pressElement(view, 'menuitem', 'Cancel order');
+
+  expect(screen.getByText(/Tell the fabricator yourself/)).toBeOnTheScreen();
 });

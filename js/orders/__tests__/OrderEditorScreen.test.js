@@ -1,8 +1,16 @@
 import {fireEvent, screen} from '@testing-library/react-native';
-import {TEST_LAB_ID, createTestId, createTestPreset, createTestScan} from '../../../dev/testing/fixtures';
+import {
+  TEST_LAB_ID,
+  createTestEvaluation,
+  createTestId,
+  createTestOrder,
+  createTestPreset,
+  createTestScan,
+} from '../../../dev/testing/fixtures';
 import {createTestOrderRecords} from '../../../dev/testing/orderFixtures';
 import {renderScreen} from '../../../dev/testing/renderScreen';
 import {enterText, pressElement} from '../../../dev/testing/userActions';
+import {updateSyncState} from '../../sync/syncSlice';
 import {OrderEditorScreen} from '../editor/OrderEditorScreen';
 
 const THICKNESS_OPTION = {
@@ -15,6 +23,18 @@ const THICKNESS_OPTION = {
   min: 3,
   max: 6,
   unit: 'mm',
+};
+
+const SHAPE_OPTION = {
+  ...THICKNESS_OPTION,
+  key: 'shapeFrom',
+  label: 'Shape from',
+  type: 'choice',
+  defaultValue: 'scan',
+  choices: [
+    {value: 'scan', label: 'Scan'},
+    {value: 'measurementsOnly', label: 'Measurements only'},
+  ],
 };
 
 async function renderEditor(overrides, createExtraRecords = () => []) {
@@ -144,4 +164,87 @@ test('refuses an attachment above 25 MB', async () => {
   await pressElement(view, 'radio', 'Choose a PDF');
 
   expect(screen.getByText('gait.pdf is larger than 25 MB. Choose a smaller file.')).toBeOnTheScreen();
+});
+
+test.each(['patient', 'evaluation', 'catalogItem'])('waits for the first sync to store the %s', async (name) => {
+  const fixture = createTestOrderRecords();
+  const records = fixture.records.filter((record) => record !== fixture[name]);
+  const view = await renderScreen(OrderEditorScreen, {records, params: {orderId: fixture.order.id}});
+  await view.runOperation(() => view.runtime.store.dispatch(updateSyncState({isFirstSync: true})));
+
+  await view.receiveRecords([fixture[name]]);
+
+  expect(screen.getByRole('button', {name: 'Submit'})).toBeOnTheScreen();
+});
+
+test('keeps unsaved instructions in view when a colleague submits the draft', async () => {
+  const view = await renderEditor();
+  await enterText(view, 'Instructions for the lab', 'Pad the navicular');
+
+  await view.receiveRecords([createTestOrder({...view.order, status: 'submitted'})]);
+
+  expect(screen.getByLabelText('Instructions for the lab')).toHaveDisplayValue('Pad the navicular');
+  expect(screen.getByRole('button', {name: 'Save draft'})).toBeDisabled();
+});
+
+test('keeps the billing codes of the user after a change of side', async () => {
+  const line = {code: 'L2820', description: 'Soft interface', quantity: 2};
+  const view = await renderEditor({evaluation: {side: 'bilateral'}, order: {billingCodes: [{...line, side: 'right'}]}});
+
+  await pressElement(view, 'radio', 'Left');
+  await pressElement(view, 'button', 'Save draft');
+
+  expect(await view.getOutbox()).toMatchObject([{payload: {billingCodes: [{...line, side: 'left'}]}}]);
+});
+
+test('a new draft links no scan of another body region', async () => {
+  const {records, order, evaluation, catalogItem} = createTestOrderRecords();
+  const [legScan, handScan] = ['lowerLeg', 'hand'].map((bodySegment) =>
+    createTestScan({evaluationId: evaluation.id, bodySegment}),
+  );
+
+  const view = await renderScreen(OrderEditorScreen, {
+    records: [...records.filter((record) => record !== order), legScan, handScan],
+    params: {evaluationId: evaluation.id, catalogItemId: catalogItem.id},
+  });
+
+  await screen.findByRole('button', {name: 'Submit'});
+  expect(await view.getOutbox()).toMatchObject([{payload: {scanIds: [legScan.id]}}]);
+});
+
+test('unlinking the only scan changes the shape source to measurements', async () => {
+  const scanId = createTestId();
+  const view = await renderEditor(
+    {catalogItem: {options: [SHAPE_OPTION]}, order: {scanIds: [scanId]}},
+    ({evaluation}) => [createTestScan({id: scanId, evaluationId: evaluation.id})],
+  );
+
+  await pressElement(view, 'checkbox', /right/i);
+
+  expect(screen.getByRole('radio', {name: 'Measurements only'})).toBeChecked();
+});
+
+test('does not replace an invalid number option with its default on the way to the evaluation', async () => {
+  const view = await renderEditor({catalogItem: {options: [THICKNESS_OPTION]}});
+  await enterText(view, 'Thickness', '40');
+
+  await pressElement(view, 'button', /Evaluation of/);
+
+  expect(await view.getOutbox()).toEqual([]);
+});
+
+test('falls back to the saved evaluation when the selected one is deleted', async () => {
+  const view = await renderEditor();
+  const otherEvaluation = await view.write((batch) =>
+    batch.save('evaluation', {
+      base: null,
+      payload: createTestEvaluation({patientId: view.patient.id, status: 'draft'}),
+    }),
+  );
+  await pressElement(view, 'button', /Evaluation of/);
+  await view.runOperation(() => fireEvent.press(screen.getByText('Draft')));
+
+  await view.write((batch) => batch.remove('evaluation', otherEvaluation));
+
+  expect(screen.getByText('2 of 2 measurements')).toBeOnTheScreen();
 });

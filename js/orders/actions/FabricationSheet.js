@@ -6,6 +6,7 @@ import {useWrite} from '../../sync/useWrite';
 import {formatWeekdayDate, toCalendarDate} from '../../utilities/dates';
 import {useServices} from '../../utilities/ServicesContext';
 import {isPromisedAfterDueDate} from '../orderRules';
+import {getFabricatorContext} from '../orderText';
 import {useOrderCommands} from '../useOrderCommands';
 import {CommandSheet} from './CommandSheet';
 
@@ -62,7 +63,7 @@ export function FabricationSheet({order, mode, onClose}) {
     <CommandSheet
       form={form}
       title={t(`fabrication.${mode}.title`)}
-      message={t(`fabrication.${mode}.message`)}
+      message={t(`fabrication.${mode}.message`, getFabricatorContext(order))}
       confirmLabel={t(`fabrication.${mode}.action`)}
       onSubmit={saveFabrication}
       onClose={onClose}>

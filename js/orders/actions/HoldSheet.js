@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
 import fieldLimits from '../../api/generated/fieldLimits.json';
 import {FormField, FormTextField, Pills} from '../../components';
+import {getFabricatorContext} from '../orderText';
 import {useOrderCommands} from '../useOrderCommands';
 import {CommandSheet} from './CommandSheet';
 
@@ -33,7 +34,7 @@ export function HoldSheet({order, isProblem, onClose}) {
     <CommandSheet
       form={form}
       title={isProblem ? t('hold.flag') : t('hold.title')}
-      message={isProblem ? t('hold.flagMessage') : t('hold.message')}
+      message={isProblem ? t('hold.flagMessage') : t('hold.message', getFabricatorContext(order))}
       confirmLabel={t('hold.action')}
       onSubmit={holdOrder}
       onClose={onClose}>

@@ -6,7 +6,8 @@ import fieldLimits from '../../api/generated/fieldLimits.json';
 import {DateField, FormField, FormTextField} from '../../components';
 import {toCalendarDate} from '../../utilities/dates';
 import {useServices} from '../../utilities/ServicesContext';
-import {suggestDueDate} from '../orderRules';
+import {EMPTY_FABRICATION_FIELDS, suggestDueDate} from '../orderRules';
+import {getFabricatorContext} from '../orderText';
 import {useOrderCommands} from '../useOrderCommands';
 import {CommandSheet} from './CommandSheet';
 
@@ -27,7 +28,7 @@ export function ReturnSheet({order, onClose}) {
     return runTransition('returnOrder', {
       payload: {note, dueDate},
       note,
-      orderFields: {dueDate, promisedDate: null, carrier: '', trackingNumber: ''},
+      orderFields: {dueDate, ...EMPTY_FABRICATION_FIELDS},
     });
   }
 
@@ -35,7 +36,7 @@ export function ReturnSheet({order, onClose}) {
     <CommandSheet
       form={form}
       title={t('return.title')}
-      message={t('return.message')}
+      message={t('return.message', getFabricatorContext(order))}
       confirmLabel={t('return.action')}
       onSubmit={returnOrder}
       onClose={onClose}>

@@ -17,7 +17,7 @@ import {usePracticeCommands} from './usePracticeCommands';
  * Returns `actions`, each {label, icon, onPress} by name, with only those that the member may use on the order now,
  * and `sheet`, the form that an action opened.
  */
-export function useOrderActions(order, delivery) {
+export function useOrderActions(order, {delivery, isRebooking}) {
   const {t} = useTranslation('orders');
   const navigation = useNavigation();
   const {isLab, isAdmin} = useSession();
@@ -33,7 +33,7 @@ export function useOrderActions(order, delivery) {
 
   // The sheet keeps the copy of the order that the user saw when it opened, so a newer status is a conflict.
   const openSheet = (Sheet, props) => () => setSheet(<Sheet order={order} onClose={() => setSheet(null)} {...props} />);
-  const openRoute = (routeName, params) => () => navigation.push(routeName, params);
+  const openRoute = (routeName, params) => () => navigation.navigate(routeName, params);
   const createAction = (labelKey, icon, handler) => ({label: t(labelKey), icon, onPress: () => runAction(handler)});
   const resumeOrder = () =>
     runTransition('resumeOrder', {orderFields: {holdReason: '', problem: null, statusBeforeHold: null}});
@@ -57,7 +57,7 @@ export function useOrderActions(order, delivery) {
     schedule:
       canPerform('scheduleDelivery') &&
       createAction(
-        delivery?.state === 'failed' ? 'delivery.rebook' : 'delivery.schedule',
+        isRebooking ? 'delivery.rebook' : 'delivery.schedule',
         undefined,
         openRoute('DeliveryForm', {orderId}),
       ),

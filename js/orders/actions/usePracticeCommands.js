@@ -6,6 +6,8 @@ import {useDatabase} from '../../storage/queryHooks';
 import {useWrite} from '../../sync/useWrite';
 import {useServices} from '../../utilities/ServicesContext';
 import {createLinkedOrderPayload} from '../editor/orderFormValues';
+import {EMPTY_FABRICATION_FIELDS} from '../orderRules';
+import {getFabricatorContext} from '../orderText';
 import {useOrderCommands} from '../useOrderCommands';
 
 /** Returns the practice's commands that ask a question first, or that start a new draft. */
@@ -17,6 +19,7 @@ export function usePracticeCommands(order, delivery) {
   const write = useWrite();
   const {confirm, promptText} = useDialogs();
   const {canPerform, addTransition, runTransition} = useOrderCommands(order);
+  const textContext = getFabricatorContext(order);
 
   function createCancelOptions(reason) {
     const changes =
@@ -33,12 +36,12 @@ export function usePracticeCommands(order, delivery) {
     const isConfirmed = await confirm({
       icon: 'undo',
       title: t('withdraw.title'),
-      message: t('withdraw.message'),
+      message: t('withdraw.message', textContext),
       confirmLabel: t('withdraw.action'),
     });
     if (isConfirmed) {
       await runTransition('withdrawOrder', {
-        orderFields: {snapshot: null, submissionId: null, promisedDate: null, additionalScanIds: []},
+        orderFields: {snapshot: null, submissionId: null, additionalScanIds: [], ...EMPTY_FABRICATION_FIELDS},
       });
     }
   }
@@ -46,7 +49,7 @@ export function usePracticeCommands(order, delivery) {
   function cancelOrder() {
     return promptText({
       title: t('cancel.title'),
-      message: t('cancel.message'),
+      message: t('cancel.message', textContext),
       label: t('reason'),
       confirmLabel: t('cancel.action'),
       maxLength: fieldLimits.CancelInput.reason.maxLength,
@@ -70,18 +73,16 @@ export function usePracticeCommands(order, delivery) {
     navigation.replace('OrderEditor', {orderId: draft.id});
   }
 
-  async function remakeOrder() {
-    const remakeReason = await promptText({
+  function remakeOrder() {
+    return promptText({
       title: t('remake.title'),
-      message: canPerform('cancelOrder') ? t('remake.openMessage') : t('remake.closedMessage'),
+      message: t(canPerform('cancelOrder') ? 'remake.openMessage' : 'remake.closedMessage', textContext),
       label: t('reason'),
       confirmLabel: t('remake.confirm'),
       maxLength: fieldLimits.OrderInput.remakeReason.maxLength,
       multiline: true,
+      onSubmit: openLinkedDraft,
     });
-    if (remakeReason) {
-      await openLinkedDraft(remakeReason);
-    }
   }
 
   return {withdrawOrder, cancelOrder, remakeOrder, repeatOrder: () => openLinkedDraft('')};

@@ -3,7 +3,8 @@ import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
 import fieldLimits from '../../api/generated/fieldLimits.json';
-import {BottomSheet, Button, FormTextField} from '../../components';
+import {EntrySheet} from '../../catalog/editor/EntrySheet';
+import {FormTextField} from '../../components';
 
 const LIMITS = fieldLimits.BillingLine;
 
@@ -20,23 +21,14 @@ const billingLineSchema = z.object({
 /** Edits the code, description and quantity of `line`. Without onRemove it adds a new one. */
 export function BillingLineSheet({line, onSave, onRemove, onClose}) {
   const {t} = useTranslation('orders');
-  const {control, handleSubmit} = useForm({
+  const form = useForm({
     resolver: zodResolver(billingLineSchema),
     defaultValues: {code: line.code, description: line.description, quantity: String(line.quantity)},
   });
   return (
-    <BottomSheet
-      isVisible
-      onClose={onClose}
-      title={t('billing.code')}
-      footer={
-        <>
-          <Button label={t('billing.save')} onPress={handleSubmit(onSave)} />
-          {onRemove && <Button label={t('billing.remove')} variant="secondary" onPress={onRemove} />}
-        </>
-      }>
+    <EntrySheet title={t('billing.code')} form={form} onSave={onSave} onRemove={onRemove} onClose={onClose}>
       <FormTextField
-        control={control}
+        control={form.control}
         name="code"
         label={t('billing.hcpcsCode')}
         maxLength={LIMITS.code.maxLength}
@@ -45,13 +37,13 @@ export function BillingLineSheet({line, onSave, onRemove, onClose}) {
         next="description"
       />
       <FormTextField
-        control={control}
+        control={form.control}
         name="description"
         label={t('billing.description')}
         maxLength={LIMITS.description.maxLength}
         next="quantity"
       />
-      <FormTextField control={control} name="quantity" label={t('billing.quantity')} keyboardType="number-pad" />
-    </BottomSheet>
+      <FormTextField control={form.control} name="quantity" label={t('billing.quantity')} keyboardType="number-pad" />
+    </EntrySheet>
   );
 }

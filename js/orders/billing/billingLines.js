@@ -1,3 +1,4 @@
+import uniqBy from 'lodash/uniqBy';
 import {listMeasurementSides} from '../../catalog/bodyRegions';
 
 const SIDE_MODIFIERS = {right: 'RT', left: 'LT'};
@@ -16,6 +17,11 @@ export function suggestBillingLines(catalogItem, orderSide) {
   return catalogItem.billingCodes
     .filter(({isDefault}) => isDefault)
     .flatMap((billingCode) => createBillingLines(billingCode, listBillingSides(catalogItem, orderSide)));
+}
+
+/** Returns the codes of lines, each with one line for every side in sides. */
+export function changeBillingSides(lines, sides) {
+  return uniqBy(lines, 'code').flatMap((line) => createBillingLines(line, sides));
 }
 
 /** "L1960-RT" */

@@ -18,7 +18,7 @@ function DeliveryRow({delivery}) {
       tone={delivery.state === 'failed' ? 'error' : 'primary'}
       title={t(`delivery.states.${delivery.state}`)}
       subtitle={`${formatWeekdayDate(instant, now)} · ${formatTime(instant)}`}
-      onPress={() => navigation.push('DeliveryDetail', {deliveryId: delivery.id})}
+      onPress={() => navigation.navigate('DeliveryDetail', {deliveryId: delivery.id})}
     />
   );
 }
@@ -55,7 +55,7 @@ export function OrderContactsCard({order, delivery}) {
           icon="account-outline"
           title={formatPatientName(patient)}
           subtitle={t('detail.born', {date: formatDate(patient.dob)})}
-          onPress={() => navigation.push('PatientDetail', {patientId: patient.id})}
+          onPress={() => navigation.navigate('PatientDetail', {patientId: patient.id})}
         />
       )}
       <ListRow

@@ -8,6 +8,7 @@ import {useOrderActions} from '../actions/useOrderActions';
 import {AttachmentSection} from '../attachments/AttachmentSection';
 import {SubmittedOrderLoader} from '../SubmittedOrderLoader';
 import {useLatestDelivery, useOrderTimeline} from '../orderQueries';
+import {hasUnresolvedFailure} from '../orderRules';
 import {formatOrderNumber} from '../orderText';
 import {SourceOrderBanner} from '../SourceOrderBanner';
 import {OrderContactsCard} from './OrderContactsCard';
@@ -24,7 +25,7 @@ function arrangeActions(actions) {
   return {primaryAction, secondaryAction, menuActions};
 }
 
-function ScanSection({title, scanIds, orderId}) {
+function ScanCardSection({title, scanIds, orderId}) {
   return (
     scanIds.length > 0 && (
       <Section title={title}>
@@ -42,7 +43,8 @@ function OrderDetail({order}) {
   const syncNow = useSyncNow();
   const {data: timeline = []} = useOrderTimeline(order.id);
   const {data: delivery} = useLatestDelivery(order.id);
-  const {actions, sheet} = useOrderActions(order, delivery);
+  const failedDelivery = hasUnresolvedFailure(delivery, timeline) ? delivery : null;
+  const {actions, sheet} = useOrderActions(order, {delivery, isRebooking: failedDelivery !== null});
   const {primaryAction, secondaryAction, menuActions} = arrangeActions(actions);
 
   return (
@@ -69,12 +71,12 @@ function OrderDetail({order}) {
       <SyncBanner />
       <ScrollBody onRefresh={syncNow}>
         <OrderSummaryCard order={order} timeline={timeline} />
-        <OrderNotices order={order} delivery={delivery} actions={actions} />
+        <OrderNotices order={order} failedDelivery={failedDelivery} actions={actions} />
         <SourceOrderBanner order={order} />
         <OrderContactsCard order={order} delivery={delivery} />
         <SpecsCard order={order} />
-        <ScanSection title={t('detail.moreScans')} scanIds={order.snapshot.scanIds.slice(1)} orderId={order.id} />
-        <ScanSection title={t('furtherScan.section')} scanIds={order.additionalScanIds} orderId={order.id} />
+        <ScanCardSection title={t('detail.moreScans')} scanIds={order.snapshot.scanIds.slice(1)} orderId={order.id} />
+        <ScanCardSection title={t('furtherScan.section')} scanIds={order.additionalScanIds} orderId={order.id} />
         <AttachmentSection order={order} canAdd={!isLab} />
         <Section title={t('timeline.title')}>
           <OrderTimeline orderId={order.id} timeline={timeline} />
@@ -88,7 +90,7 @@ function OrderDetail({order}) {
 export function OrderDetailScreen({route}) {
   return (
     <SubmittedOrderLoader orderId={route.params.orderId}>
-      {(order) => <OrderDetail order={order} />}
+      {(order) => <OrderDetail key={order.id} order={order} />}
     </SubmittedOrderLoader>
   );
 }

@@ -4,7 +4,7 @@ import {Banner, Button, Row} from '../../components';
 import {formatHoldReason} from '../orderText';
 
 /** Explains a hold or a failed delivery, with the actions that answer it. */
-export function OrderNotices({order, delivery, actions}) {
+export function OrderNotices({order, failedDelivery, actions}) {
   const {t} = useTranslation('orders');
 
   if (order.status === 'on_hold') {
@@ -19,10 +19,10 @@ export function OrderNotices({order, delivery, actions}) {
       />
     );
   }
-  if (order.status === 'ready' && delivery?.state === 'failed') {
+  if (order.status === 'ready' && failedDelivery) {
     return (
       <>
-        <Banner tone="error" title={t('delivery.failedTitle')} message={delivery.failReason} />
+        <Banner tone="error" title={t('delivery.failedTitle')} message={failedDelivery.failReason} />
         <Row style={styles.actions}>
           {[actions.returnToLab, actions.remake].map((action) => (
             <Button key={action.label} {...action} variant="outline" size="small" style={styles.action} />

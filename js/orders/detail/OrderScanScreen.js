@@ -8,7 +8,7 @@ import {formatTimeOrDate} from '../../utilities/dates';
 import {useServices} from '../../utilities/ServicesContext';
 import {useAsyncAction} from '../../utilities/useAsyncAction';
 import {SubmittedOrderLoader} from '../SubmittedOrderLoader';
-import {formatOrderNumber} from '../orderText';
+import {formatOrderNumber, getFabricatorContext} from '../orderText';
 
 // The submitted measurements are locked, so values taken on a further scan stay on the scan, as its landmarks.
 async function ignoreMeasuredValues() {}
@@ -33,7 +33,7 @@ function FurtherScans({navigation, order}) {
   return (
     <Screen title={t('furtherScan.title')} subtitle={formatOrderNumber(order, t)}>
       <ScrollBody>
-        <Banner message={t('furtherScan.message')} />
+        <Banner message={t('furtherScan.message', getFabricatorContext(order))} />
         {unsentScans.length > 0 && (
           <Section title={t('furtherScan.unsent')}>
             <CardList>
@@ -47,7 +47,6 @@ function FurtherScans({navigation, order}) {
                     <Button
                       label={t('furtherScan.send')}
                       size="small"
-
                       onPress={() => runAction(() => addScan(scan.id))}
                     />
                   }

@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {QueryState, Screen, ScrollBody} from '../../components';
+import {QueryState, Screen, ScrollBody, Text} from '../../components';
 import {useOrderTimeline} from '../orderQueries';
 import {OrderTimeline} from './OrderTimeline';
 
@@ -14,6 +14,9 @@ export function OrderTimelineScreen({route}) {
         {(timeline) => (
           <ScrollBody>
             <OrderTimeline orderId={orderId} timeline={timeline} />
+            <Text variant="caption" color="secondaryText">
+              {t('timeline.draftFootnote')}
+            </Text>
           </ScrollBody>
         )}
       </QueryState>

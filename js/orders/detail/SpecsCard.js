@@ -39,7 +39,7 @@ export function SpecsCard({order}) {
       title={t('specs.title')}
       icon="lock-outline"
       actionLabel={t('specs.all')}
-      onAction={() => navigation.push('OrderSpecs', {orderId: order.id})}>
+      onAction={() => navigation.navigate('OrderSpecs', {orderId: order.id})}>
       <Card>
         <View style={styles.row}>
           {hasScan && <ScanThumbnail scanId={scanIds[0]} orderId={order.id} style={styles.thumbnail} />}

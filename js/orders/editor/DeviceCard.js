@@ -1,9 +1,8 @@
-import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {getBodyRegionIcon, listOrderSides} from '../../catalog/bodyRegions';
-import {BottomSheet, Button, CardList, Icon, ListRow, Pills, SelectSheet, Text, useSnackbar} from '../../components';
+import {BottomSheet, Button, CardList, Icon, ListRow, Pills, SelectSheet, Text} from '../../components';
 import {EvaluationRow} from '../../evaluations/EvaluationRow';
 import {countRequiredMeasurements, findMeasurementProblems} from '../../evaluations/measurements/measurementRules';
 import {formatShortDate} from '../../utilities/dates';
@@ -30,10 +29,8 @@ function EvaluationSummaryRow({editor, onPress}) {
 }
 
 /** The order's device, side and evaluation. */
-export function DeviceCard({orderId, editor, references, isSideMissing}) {
+export function DeviceCard({editor, references, isSideMissing, onOpenEvaluation}) {
   const {t} = useTranslation('orders');
-  const navigation = useNavigation();
-  const {showError} = useSnackbar();
   const [openSheet, setOpenSheet] = useState(null);
   const {catalogItem, evaluation, side} = editor;
   const sides = listOrderSides(catalogItem.bodyRegion, evaluation.side);
@@ -58,12 +55,7 @@ export function DeviceCard({orderId, editor, references, isSideMissing}) {
 
   function openEvaluation() {
     closeSheet();
-    editor
-      .saveDraft()
-      .then(
-        () => navigation.push('Evaluation', {evaluationId: evaluation.id, step: 'measurements', orderId}),
-        showError,
-      );
+    onOpenEvaluation?.();
   }
 
   return (

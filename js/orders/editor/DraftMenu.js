@@ -32,7 +32,7 @@ export function DraftMenu({order, editor, onDeleted}) {
         timeline.length > 0 && {
           label: t('timeline.title'),
           icon: 'comment-text-outline',
-          onPress: () => navigation.push('OrderTimeline', {orderId: order.id}),
+          onPress: () => navigation.navigate('OrderTimeline', {orderId: order.id}),
         },
         {
           label: t('editor.delete'),

@@ -1,19 +1,12 @@
 import {useMutation} from '@tanstack/react-query';
 import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
-import {EmptyState, ErrorState, ListSkeleton, QueryState, RecordRemoved, Screen} from '../../components';
-import {useOrder, useOrderReferences} from '../orderQueries';
+import {ErrorState, ListSkeleton, QueryState, RecordRemoved} from '../../components';
+import {useSyncStatus} from '../../sync/syncHooks';
+import {resolveOrderReferences, useOrder, useOrderReferences} from '../orderQueries';
+import {EditorFrame} from './EditorFrame';
 import {OrderForm} from './OrderForm';
 import {useCreateDraft} from './useCreateDraft';
-
-function EditorFrame({children}) {
-  const {t} = useTranslation('orders');
-  return (
-    <Screen title={t('editor.title')} leading="close">
-      {children}
-    </Screen>
-  );
-}
 
 function DraftCreator({navigation, evaluationId, catalogItemId}) {
   const {mutate, isError} = useMutation({
@@ -30,27 +23,24 @@ function DraftCreator({navigation, evaluationId, catalogItemId}) {
   );
 }
 
-function DraftEditor({navigation, order}) {
+function DraftEditor({order}) {
   const {t} = useTranslation('orders');
+  const {isFirstSync} = useSyncStatus();
   const references = useOrderReferences(order.patientId);
 
-  if (order.status !== 'draft') {
-    return (
-      <EditorFrame>
-        <EmptyState
-          icon="lock-outline"
-          title={t('editor.lockedTitle')}
-          message={t('editor.lockedMessage')}
-          actionLabel={t('editor.viewOrder')}
-          onAction={() => navigation.replace('OrderDetail', {orderId: order.id})}
-        />
-      </EditorFrame>
-    );
-  }
   if (!references.data) {
     return (
       <EditorFrame>
         <QueryState query={references} />
+      </EditorFrame>
+    );
+  }
+  // The feed is ordered by last change, so the first sync can store a draft before the records that it names.
+  const {catalogItem, evaluation} = resolveOrderReferences(order, references.data);
+  if (!order.patient || !catalogItem || !evaluation) {
+    return (
+      <EditorFrame>
+        {isFirstSync ? <ListSkeleton /> : <RecordRemoved title={t('editor.incompleteTitle')} />}
       </EditorFrame>
     );
   }
@@ -73,5 +63,5 @@ export function OrderEditorScreen({navigation, route}) {
       </EditorFrame>
     );
   }
-  return <DraftEditor key={orderId} navigation={navigation} order={query.data} />;
+  return <DraftEditor key={orderId} order={query.data} />;
 }

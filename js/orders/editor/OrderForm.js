@@ -5,6 +5,7 @@ import fieldLimits from '../../api/generated/fieldLimits.json';
 import {
   Banner,
   Button,
+  EmptyState,
   FormField,
   FormTextField,
   Inset,
@@ -26,6 +27,7 @@ import {PresetPills, PresetStarButton} from '../presets/PresetControls';
 import {SourceOrderBanner} from '../SourceOrderBanner';
 import {DeviceCard} from './DeviceCard';
 import {DraftMenu} from './DraftMenu';
+import {EditorFrame} from './EditorFrame';
 import {FabricatorCard} from './FabricatorCard';
 import {OptionFields} from './OptionFields';
 import {ScanChoices} from './ScanChoices';
@@ -52,6 +54,13 @@ export function OrderForm({order, references}) {
     navigation.goBack();
   }
 
+  const openOrderDetail = () => navigation.replace('OrderDetail', {orderId: order.id});
+
+  async function openEvaluation() {
+    await editor.saveDraft();
+    navigation.navigate('Evaluation', {evaluationId: editor.evaluation.id, step: 'measurements', orderId: order.id});
+  }
+
   const submitOrder = useSubmitOrder({
     order,
     editor,
@@ -59,9 +68,10 @@ export function OrderForm({order, references}) {
       setMissingField(fieldName);
       scrollRef.current?.scrollTo({y: 0});
     },
+    onEvaluationIncomplete: openEvaluation,
     onSubmitted() {
       allowLeave();
-      navigation.replace('OrderDetail', {orderId: order.id});
+      openOrderDetail();
     },
   });
 
@@ -73,7 +83,22 @@ export function OrderForm({order, references}) {
 
   const submitWith = (handler) => () => runAction(form.handleSubmit(handler));
   const {isSubmitting} = form.formState;
+  const isLocked = order.status !== 'draft' && !isSubmitting;
 
+  // A form with unsaved input stays open after a colleague's submission, so that the user can copy the text.
+  if (isLocked && !isDirty) {
+    return (
+      <EditorFrame>
+        <EmptyState
+          icon="lock-outline"
+          title={t('editor.lockedTitle')}
+          message={t('editor.lockedMessage')}
+          actionLabel={t('editor.viewOrder')}
+          onAction={openOrderDetail}
+        />
+      </EditorFrame>
+    );
+  }
   return (
     <Screen
       title={order.number ?? t('newOrder')}
@@ -82,7 +107,7 @@ export function OrderForm({order, references}) {
       actions={
         <>
           {catalogItem.options.length > 0 && <PresetStarButton editor={editor} />}
-          <DraftMenu order={order} editor={editor} onDeleted={closeEditor} />
+          {!isLocked && <DraftMenu order={order} editor={editor} onDeleted={closeEditor} />}
         </>
       }
       footer={
@@ -90,16 +115,26 @@ export function OrderForm({order, references}) {
           <Button
             label={t('editor.saveDraft')}
             variant="secondary"
-            isDisabled={isSubmitting}
+            isDisabled={isSubmitting || isLocked}
             onPress={submitWith(saveDraftAndClose)}
           />
           <Button
             label={t('editor.submit')}
-            isDisabled={isSubmitting || isScanPending || isAttachmentPending}
+            isDisabled={isSubmitting || isLocked || isScanPending || isAttachmentPending}
             onPress={submitWith(submitOrder)}
           />
         </>
       }>
+      {isLocked && (
+        <Inset>
+          <Banner
+            tone="warning"
+            message={t('editor.submittedElsewhere')}
+            actionLabel={t('editor.viewOrder')}
+            onAction={openOrderDetail}
+          />
+        </Inset>
+      )}
       {(isScanPending || isAttachmentPending) && (
         <Inset>
           {isScanPending ? (
@@ -113,10 +148,10 @@ export function OrderForm({order, references}) {
       <ScrollBody ref={scrollRef}>
         <SourceOrderBanner order={order} />
         <DeviceCard
-          orderId={order.id}
           editor={editor}
           references={references}
           isSideMissing={missingField === 'side'}
+          onOpenEvaluation={isLocked ? undefined : submitWith(openEvaluation)}
         />
         <FabricatorCard
           editor={editor}

@@ -11,8 +11,6 @@ export function ScanChoices({editor}) {
   const {t} = useTranslation('orders');
   const now = useServices().clock.now();
   const scans = listMatchingScans(editor.evaluationScans, editor.catalogItem, editor.side);
-  const toggleScan = (scanId) =>
-    editor.form.setValue('scanIds', xor(editor.linkedScanIds, [scanId]), {shouldDirty: true});
 
   if (scans.length === 0) {
     return null;
@@ -26,7 +24,7 @@ export function ScanChoices({editor}) {
             title={formatLimb(t, scan)}
             subtitle={formatTimeOrDate(scan.capturedAt, now)}
             isChecked={editor.linkedScanIds.includes(scan.id)}
-            onPress={() => toggleScan(scan.id)}
+            onPress={() => editor.changeScans(xor(editor.linkedScanIds, [scan.id]))}
           />
         ))}
       </CardList>

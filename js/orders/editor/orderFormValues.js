@@ -1,6 +1,7 @@
 import isPlainObject from 'lodash/isPlainObject';
 import mapValues from 'lodash/mapValues';
 import pick from 'lodash/pick';
+import union from 'lodash/union';
 import {listMeasurementSides, listOrderSides} from '../../catalog/bodyRegions';
 import {isValidOptionValue, resolveOptionValues} from '../../catalog/deviceOptions';
 import {parseDecimal} from '../../utilities/numbers';
@@ -76,7 +77,7 @@ export function listMatchingScans(scans, catalogItem, side) {
 
 /**
  * Returns the payload fields that follow from a choice of evaluation, device and side. The side becomes the
- * evaluation's when the requested one is not possible.
+ * evaluation's when the requested one is not possible. Only the scans of the device's body region are linked.
  */
 export function deriveDeviceFields({evaluation, catalogItem, requestedSide, scans}) {
   const sides = listOrderSides(catalogItem.bodyRegion, evaluation.side);
@@ -85,9 +86,16 @@ export function deriveDeviceFields({evaluation, catalogItem, requestedSide, scan
     evaluationId: evaluation.id,
     catalogItemId: catalogItem.id,
     side,
-    scanIds: listMatchingScans(scans, catalogItem, side).map((scan) => scan.id),
-    billingCodes: suggestBillingLines(catalogItem, side),
+    scanIds: listMatchingScans(scans, catalogItem, side)
+      .filter((scan) => scan.bodySegment === catalogItem.bodyRegion)
+      .map((scan) => scan.id),
   };
+}
+
+/** Returns options whose `shapeFrom` agrees with scanIds. Any other source, such as a shipped cast, is kept. */
+export function alignShapeSource(options, scanIds) {
+  const isDerived = [undefined, 'scan', 'measurementsOnly'].includes(options.shapeFrom);
+  return isDerived ? {...options, shapeFrom: scanIds.length > 0 ? 'scan' : 'measurementsOnly'} : options;
 }
 
 /** Returns the two id fields for a row of FABRICATOR_CHOICES_SQL, or for none. */
@@ -107,7 +115,8 @@ export function createNewOrderPayload({evaluation, catalogItem, scans, fabricato
     ...toFabricatorFields(fabricator),
     ...UNLINKED_FIELDS,
     patientId: evaluation.patientId,
-    options: deviceFields.scanIds.length > 0 ? {} : {shapeFrom: 'measurementsOnly'},
+    options: resolveOptionValues(catalogItem, deviceFields.side, alignShapeSource({}, deviceFields.scanIds)),
+    billingCodes: suggestBillingLines(catalogItem, deviceFields.side),
     labInstructions: '',
     dueDate: suggestDueDate(catalogItem.leadTimeDays, now),
     isRush: false,
@@ -120,6 +129,7 @@ export function createLinkedOrderPayload({sourceOrder, catalogItem, remakeReason
     ...pickOrderPayload(sourceOrder),
     ...UNLINKED_FIELDS,
     options: resolveOptionValues(catalogItem, sourceOrder.side, sourceOrder.options),
+    scanIds: union(sourceOrder.additionalScanIds, sourceOrder.scanIds),
     dueDate: suggestDueDate(catalogItem.leadTimeDays, now),
     isRush: false,
     sourceOrderId: sourceOrder.id,

@@ -2,8 +2,10 @@ import isEqual from 'lodash/isEqual';
 import {useForm, useWatch} from 'react-hook-form';
 import {useFormDraft} from '../../sync/useFormDraft';
 import {useWrite} from '../../sync/useWrite';
+import {changeBillingSides, listBillingSides, suggestBillingLines} from '../billing/billingLines';
 import {resolveOrderReferences} from '../orderQueries';
 import {
+  alignShapeSource,
   deriveDeviceFields,
   pickOrderPayload,
   toFabricatorFields,
@@ -22,10 +24,14 @@ export function useOrderForm(order, references) {
   const form = useForm({defaultValues: toValues(order), mode: 'onChange'});
   const draft = useFormDraft({key: `order:${order.id}`, form, record: order, toValues});
   const {isDirty} = form.formState;
-  const [catalogItemId, evaluationId, labClinicId, fabricatorId, side, scanIds] = useWatch({
+  const [catalogItemId, selectedEvaluationId, labClinicId, fabricatorId, side, scanIds] = useWatch({
     control: form.control,
     name: SELECTION_FIELDS,
   });
+  // An evaluation that only the unsaved form names can be deleted. The one that the saved draft names cannot.
+  const evaluationId = references.evaluations.some(({id}) => id === selectedEvaluationId)
+    ? selectedEvaluationId
+    : order.evaluationId;
   const selection = resolveOrderReferences({catalogItemId, evaluationId, labClinicId, fabricatorId}, references);
   const evaluationScans = references.scans.filter((scan) => scan.evaluationId === evaluationId);
   const linkedScanIds = scanIds.filter((scanId) => evaluationScans.some(({id}) => id === scanId));
@@ -38,6 +44,15 @@ export function useOrderForm(order, references) {
     return toStoredOptionValues(selection.catalogItem, side, form.getValues('options'));
   }
 
+  /** Returns the billing lines after a change of device or side. The user's codes are kept for the same device. */
+  function deriveBillingLines(catalogItem, nextSide) {
+    if (catalogItem.id !== catalogItemId) {
+      return suggestBillingLines(catalogItem, nextSide);
+    }
+    const lines = form.getValues('billingCodes');
+    return nextSide === side ? lines : changeBillingSides(lines, listBillingSides(catalogItem, nextSide));
+  }
+
   /** Changes the evaluation, the device or the side, and keeps each option value that is still valid. */
   function changeDevice({
     evaluation = selection.evaluation,
@@ -46,13 +61,24 @@ export function useOrderForm(order, references) {
   }) {
     const scans = references.scans.filter((scan) => scan.evaluationId === evaluation.id);
     const fields = deriveDeviceFields({evaluation, catalogItem, requestedSide, scans});
-    changeValues({...fields, options: toOptionFormValues(catalogItem, fields.side, getStoredOptions())});
+    changeValues({
+      ...fields,
+      options: toOptionFormValues(catalogItem, fields.side, alignShapeSource(getStoredOptions(), fields.scanIds)),
+      billingCodes: deriveBillingLines(catalogItem, fields.side),
+    });
+  }
+
+  function changeScans(nextScanIds) {
+    const options = form.getValues('options');
+    const {shapeFrom} = toOptionFormValues(selection.catalogItem, side, alignShapeSource(options, nextScanIds));
+    changeValues({scanIds: nextScanIds, options: shapeFrom ? {...options, shapeFrom} : options});
   }
 
   /** Adds the save to a batch and returns the saved copy. It adds nothing when the draft would not change. */
   function addSave(batch, overrides = {}) {
     const base = draft.getBase();
-    const payload = {...toOrderPayload(form.getValues(), selection.catalogItem), scanIds: linkedScanIds, ...overrides};
+    const values = {...form.getValues(), evaluationId, scanIds: linkedScanIds, ...overrides};
+    const payload = toOrderPayload(values, selection.catalogItem);
     return isEqual(payload, pickOrderPayload(base)) ? base : batch.save('order', {base, payload});
   }
 
@@ -65,6 +91,7 @@ export function useOrderForm(order, references) {
     evaluationScans,
     linkedScanIds,
     changeDevice,
+    changeScans,
     changeFabricator: (fabricator) => changeValues(toFabricatorFields(fabricator)),
     changeOptions: (values) => changeValues({options: toOptionFormValues(selection.catalogItem, side, values)}),
     getStoredOptions,

@@ -1,4 +1,3 @@
-import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {useSession} from '../../account/session/sessionHooks';
 import {listOrderSides} from '../../catalog/bodyRegions';
@@ -11,22 +10,15 @@ import {createOrderSnapshot} from '../orderSnapshot';
 
 /**
  * Returns the function behind Submit. When a requirement is missing it takes the user to that field: through
- * onFieldMissing('side' | 'fabricator') in this form, or by opening the evaluation.
+ * onFieldMissing('side' | 'fabricator') in this form, or onEvaluationIncomplete().
  */
-export function useSubmitOrder({order, editor, onFieldMissing, onSubmitted}) {
+export function useSubmitOrder({order, editor, onFieldMissing, onEvaluationIncomplete, onSubmitted}) {
   const {t} = useTranslation('orders');
-  const navigation = useNavigation();
   const {member} = useSession();
   const {clock, haptics} = useServices();
   const {confirm} = useDialogs();
   const write = useWrite();
   const {catalogItem, evaluation, fabricator, side} = editor;
-
-  async function openEvaluation() {
-    await editor.saveDraft();
-    haptics.notifyWarning();
-    navigation.push('Evaluation', {evaluationId: evaluation.id, step: 'measurements', orderId: order.id});
-  }
 
   function confirmMeasurements() {
     return confirm({
@@ -59,7 +51,8 @@ export function useSubmitOrder({order, editor, onFieldMissing, onSubmitted}) {
     }
     const measurementProblems = findMeasurementProblems(catalogItem, side, evaluation.measurements);
     if (evaluation.status !== 'complete' || measurementProblems.length > 0) {
-      await openEvaluation();
+      haptics.notifyWarning();
+      await onEvaluationIncomplete();
       return;
     }
     if (!fabricator?.isAvailable) {

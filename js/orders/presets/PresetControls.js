@@ -77,6 +77,10 @@ export function PresetStarButton({editor}) {
       onPress={() => removePreset().catch(showError)}
     />
   ) : (
-    <IconButton icon="star-outline" label={t('presets.save')} onPress={() => savePreset().catch(showError)} />
+    <IconButton
+      icon="star-outline"
+      label={t('presets.save')}
+      onPress={() => editor.form.handleSubmit(savePreset)().catch(showError)}
+    />
   );
 }

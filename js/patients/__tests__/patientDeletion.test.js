@@ -1,4 +1,4 @@
-import {screen} from '@testing-library/react-native';
+import {fireEvent, screen} from '@testing-library/react-native';
 import {createTestOrder, createTestPatient} from '../../../dev/testing/fixtures';
 import {renderScreen} from '../../../dev/testing/renderScreen';
 import {pressElement} from '../../../dev/testing/userActions';
@@ -45,4 +45,16 @@ test('restores a deleted patient', async () => {
   await pressElement(view, 'button', 'Restore');
 
   expect(await view.getOutbox()).toMatchObject([{type: 'restorePatient'}]);
+});
+
+test('queues one restorePatient for two taps on Restore', async () => {
+  const view = await renderRecentlyDeleted();
+  const restoreButton = screen.getByRole('button', {name: 'Restore'});
+
+  await view.runOperation(() => {
+    fireEvent.press(restoreButton);
+    fireEvent.press(restoreButton);
+  });
+
+  expect(await view.getOutbox()).toHaveLength(1);
 });
