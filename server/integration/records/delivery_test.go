@@ -8,6 +8,7 @@ import (
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 
+	"trimline/server/api"
 	"trimline/server/internal/model"
 	"trimline/server/internal/recordtest"
 )
@@ -58,6 +59,17 @@ func TestDeliveryBookedOfflineBeforeItsTimeIsAccepted(t *testing.T) {
 	mutation.CreatedAt = mutation.CreatedAt.Add(-3 * day)
 
 	f.Practice.RequireApplied(t, mutation)
+}
+
+func TestDeliveryCompletedOfflineKeepsTheTimeOfTheVisit(t *testing.T) {
+	f := createFixture(t)
+	orderID, deliveryID := f.CreateScheduledOrder(t)
+	mutation := f.Practice.NewMutation(t, "completeDelivery", orderID, object{"deliveryId": deliveryID})
+	mutation.CreatedAt = mutation.CreatedAt.Add(-2 * day)
+
+	f.Practice.RequireApplied(t, mutation)
+
+	assert.JSONEq(t, encodeJSON(t, api.NewInstant(mutation.CreatedAt)), encodeJSON(t, f.Practice.GetRecord(t, deliveryID)["completedAt"]))
 }
 
 func TestDeviceClockCountsForAtMost30DaysBack(t *testing.T) {

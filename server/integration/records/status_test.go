@@ -23,6 +23,16 @@ func TestTechnicianAdvancesAnOrderToReady(t *testing.T) {
 		object{"status": "ready", "promisedDate": "2027-03-01", "carrier": "UPS", "trackingNumber": "1Z99", "version": 1.0})
 }
 
+func TestEventsAndCommentsOfOneBatchHaveIncreasingTimes(t *testing.T) {
+	f := createFixture(t)
+	submit := f.Practice.NewMutation(t, "submitOrder", f.CreateDraft(t, nil), nil)
+	comment := f.Practice.NewCreate("addComment", object{"orderId": submit.RecordID, "body": "No rush"})
+
+	f.Practice.RequireApplied(t, submit, comment)
+
+	assert.Less(t, f.Practice.GetRecord(t, submit.ID)["at"], f.Practice.GetRecord(t, comment.RecordID)["at"])
+}
+
 func TestPracticeCannotAdvanceALabsOrder(t *testing.T) {
 	f := createFixture(t)
 

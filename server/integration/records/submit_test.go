@@ -129,13 +129,28 @@ func TestSubmissionDropsAScanThatWasDeleted(t *testing.T) {
 func TestReorderOfOldMeasurementsNeedsConfirmation(t *testing.T) {
 	f := createFixture(t)
 	reorder := object{"sourceOrderId": f.SubmitOrder(t, nil), "sourceKind": "reorder"}
-	backdate := "UPDATE evaluations SET completed_at = completed_at - interval '91 days' WHERE id = ?"
-	require.NoError(t, f.Server.DB.Exec(backdate, f.EvaluationID).Error)
+	backdateEvaluation(t, f, 91)
 
 	fields := rejectSubmission(t, f, f.CreateDraft(t, reorder), model.CodeInvalidRequest)
 
 	assert.Contains(t, fields, "areMeasurementsConfirmed")
 	f.SubmitOrder(t, reorder.With(object{"areMeasurementsConfirmed": true}))
+}
+
+func TestReorderSubmittedOfflineOnDay89NeedsNoConfirmation(t *testing.T) {
+	f := createFixture(t)
+	orderID := f.CreateDraft(t, object{"sourceOrderId": f.SubmitOrder(t, nil), "sourceKind": "reorder"})
+	backdateEvaluation(t, f, 91)
+	submit := f.Practice.NewMutation(t, "submitOrder", orderID, nil)
+	submit.CreatedAt = submit.CreatedAt.Add(-2 * day)
+
+	f.Practice.RequireApplied(t, submit)
+}
+
+func backdateEvaluation(t *testing.T, f *recordtest.Fixture, dayCount int) {
+	t.Helper()
+	const query = "UPDATE evaluations SET completed_at = completed_at - make_interval(days => ?) WHERE id = ?"
+	require.NoError(t, f.Server.DB.Exec(query, dayCount, f.EvaluationID).Error)
 }
 
 func TestSnapshotHoldsBothSidesInMillimeters(t *testing.T) {

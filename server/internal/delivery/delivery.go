@@ -15,10 +15,7 @@ import (
 	"trimline/server/internal/recordstore"
 )
 
-const (
-	maxLeadTime      = 365 * 24 * time.Hour
-	maxOfflinePeriod = 30 * 24 * time.Hour
-)
+const maxLeadTime = 365 * 24 * time.Hour
 
 // Schedule books the delivery of a ready order.
 func Schedule(store *recordstore.Store, mutation payload.Mutation, input payload.ScheduleDeliveryInput) error {
@@ -26,7 +23,7 @@ func Schedule(store *recordstore.Store, mutation payload.Mutation, input payload
 	if err != nil {
 		return err
 	}
-	if err := checkWindow(input.ScheduledAt, getActionTime(mutation, store.Now)); err != nil {
+	if err := checkWindow(input.ScheduledAt, store.GetActionTime(mutation)); err != nil {
 		return err
 	}
 	delivery.ScheduledAt, delivery.LocationType, delivery.Address = input.ScheduledAt, input.LocationType, input.Address
@@ -49,7 +46,7 @@ func Reschedule(store *recordstore.Store, mutation payload.Mutation, input paylo
 	}
 	isTimeChanged := !input.ScheduledAt.Equal(delivery.ScheduledAt.Time)
 	if isTimeChanged {
-		if err := checkWindow(input.ScheduledAt, getActionTime(mutation, store.Now)); err != nil {
+		if err := checkWindow(input.ScheduledAt, store.GetActionTime(mutation)); err != nil {
 			return err
 		}
 	}
@@ -71,7 +68,7 @@ func Complete(store *recordstore.Store, mutation payload.Mutation, input payload
 	if err != nil {
 		return err
 	}
-	putDelivered(store, delivery, input.FittingNote, input.ProofOfDelivery)
+	putDelivered(store, mutation, delivery, input.FittingNote, input.ProofOfDelivery)
 	return transition.Commit("")
 }
 
@@ -81,9 +78,9 @@ func DeliverNow(store *recordstore.Store, mutation payload.Mutation, input paylo
 	if err != nil {
 		return err
 	}
-	delivery.ScheduledAt = api.NewInstant(getActionTime(mutation, store.Now))
+	delivery.ScheduledAt = store.GetActionTime(mutation)
 	delivery.LocationType, delivery.Recipient = payload.LocationTypeClinic, input.Recipient
-	putDelivered(store, delivery, input.FittingNote, input.ProofOfDelivery)
+	putDelivered(store, mutation, delivery, input.FittingNote, input.ProofOfDelivery)
 	return transition.Commit("")
 }
 
@@ -93,7 +90,8 @@ func Fail(store *recordstore.Store, mutation payload.Mutation, input payload.Fai
 	if err != nil {
 		return err
 	}
-	delivery.State, delivery.FailReason, delivery.CompletedAt = model.DeliveryStateFailed, input.FailReason, &store.Now
+	delivery.State, delivery.CompletedAt = model.DeliveryStateFailed, new(store.GetActionTime(mutation))
+	delivery.FailReason = input.FailReason
 	store.Deliveries.Put(delivery)
 	return transition.Commit(input.FailReason)
 }
@@ -141,8 +139,11 @@ func beginOutcome(
 	return transition, delivery, checkScheduled(delivery)
 }
 
-func putDelivered(store *recordstore.Store, delivery model.Delivery, fittingNote string, proof *payload.ProofOfDelivery) {
-	delivery.State, delivery.CompletedAt = model.DeliveryStateDelivered, &store.Now
+func putDelivered(
+	store *recordstore.Store, mutation payload.Mutation, delivery model.Delivery,
+	fittingNote string, proof *payload.ProofOfDelivery,
+) {
+	delivery.State, delivery.CompletedAt = model.DeliveryStateDelivered, new(store.GetActionTime(mutation))
 	delivery.FittingNote, delivery.ProofOfDelivery = fittingNote, proof
 	store.Deliveries.Put(delivery)
 }
@@ -155,25 +156,11 @@ func checkScheduled(delivery model.Delivery) error {
 	return nil
 }
 
-// getActionTime returns when the user acted: the device's time, clamped to the last maxOfflinePeriod. So a visit that
-// was booked and completed offline still syncs.
-func getActionTime(mutation payload.Mutation, now api.Instant) time.Time {
-	earliest := now.Add(-maxOfflinePeriod)
-	switch {
-	case mutation.CreatedAt.Before(earliest):
-		return earliest
-	case mutation.CreatedAt.After(now.Time):
-		return now.Time
-	default:
-		return mutation.CreatedAt.Time
-	}
-}
-
-func checkWindow(scheduledAt api.Instant, actionTime time.Time) error {
-	if scheduledAt.Before(actionTime) {
+func checkWindow(scheduledAt, actionTime api.Instant) error {
+	if scheduledAt.Before(actionTime.Time) {
 		return model.Errorf(model.CodeDeliveryInPast, "scheduledAt is before the time of the mutation")
 	}
-	if scheduledAt.Sub(actionTime) > maxLeadTime {
+	if scheduledAt.Sub(actionTime.Time) > maxLeadTime {
 		return model.Errorf(model.CodeDeliveryTooFar, "scheduledAt is more than 365 days after the time of the mutation")
 	}
 	return nil

@@ -131,7 +131,7 @@ func AddComment(store *recordstore.Store, mutation payload.Mutation, input paylo
 		Record:  recordstore.NewRecord(mutation.RecordID, order.ClinicID, mutation),
 		OrderID: order.ID, SharedLabID: order.SharedLabID,
 		AuthorID: store.Actor.MemberID, AuthorName: store.Actor.Name, AuthorClinicKind: store.Actor.ClinicKind,
-		Body: input.Body, At: store.Now,
+		Body: input.Body, At: store.AllocateTimelineTime(order.ID),
 	}
 	store.Comments.Put(comment)
 	store.ShareWithLab(order, changefeed.TypeComment, comment.ID, comment.GetLabCopy())

@@ -61,7 +61,7 @@ func getSubmittableEvaluation(
 	if evaluation.Status != payload.EvaluationStatusComplete {
 		return evaluation, model.Errorf(model.CodeEvaluationIncomplete, "evaluation %s is a draft", evaluation.ID)
 	}
-	isOutdated := store.Now.Sub(evaluation.CompletedAt.Time) > maxUnconfirmedAge
+	isOutdated := store.GetActionTime(mutation).Sub(evaluation.CompletedAt.Time) > maxUnconfirmedAge
 	if order.SourceOrderID != nil && isOutdated && !order.AreMeasurementsConfirmed {
 		return evaluation, model.NewFieldError("areMeasurementsConfirmed", model.FieldRequired)
 	}

@@ -62,7 +62,7 @@ func (transition *Transition) Commit(note string) error {
 		OrderID: order.ID, SharedLabID: order.SharedLabID,
 		Action: transition.mutation.Type, FromStatus: order.Status, ToStatus: transition.toStatus,
 		ActorID: store.Actor.MemberID, ActorName: store.Actor.Name, ActorClinicKind: store.Actor.ClinicKind,
-		Note: note, At: store.Now,
+		Note: note, At: store.AllocateTimelineTime(order.ID),
 	}
 	store.OrderEvents.Put(event)
 	store.ShareWithLab(order, changefeed.TypeOrderEvent, event.ID, event.GetLabCopy())

@@ -35,12 +35,13 @@ type Store struct {
 	Attachments  *Table[model.Attachment]
 	Deliveries   *Table[model.Delivery]
 
-	tables       map[changefeed.RecordType]anyTable
-	prefetchIDs  []uuid.UUID
-	clinics      map[uuid.UUID]model.Clinic
-	labLinks     []model.LabLink
-	orderCounter *orderNumberCounter
-	stageChanges []notification.StageChange
+	tables         map[changefeed.RecordType]anyTable
+	prefetchIDs    []uuid.UUID
+	clinics        map[uuid.UUID]model.Clinic
+	labLinks       []model.LabLink
+	orderCounter   *orderNumberCounter
+	timelineCounts map[uuid.UUID]int
+	stageChanges   []notification.StageChange
 }
 
 // New returns an empty Store. prefetchIDs are the ids, of any record type, that the caller expects to read.
@@ -48,6 +49,7 @@ func New(tx *changefeed.Transaction, actor model.Actor, now time.Time, prefetchI
 	store := &Store{
 		Tx: tx, Actor: actor, Now: api.NewInstant(now), prefetchIDs: prefetchIDs,
 		tables: map[changefeed.RecordType]anyTable{}, clinics: map[uuid.UUID]model.Clinic{},
+		timelineCounts: map[uuid.UUID]int{},
 	}
 	store.CatalogItems = newTable[model.CatalogItem](store, changefeed.TypeCatalogItem)
 	store.Presets = newTable[model.Preset](store, changefeed.TypePreset)
