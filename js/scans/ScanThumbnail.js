@@ -30,7 +30,7 @@ export function ScanThumbnail({scanId, orderId, style}) {
   );
 }
 
-export function ScanPicture({scan, style}) {
+export function ScanPicture({scan, hasBadge = true, style}) {
   const [viewport, setViewport] = useState(null);
   const {data: model} = useScanModel(scan, {
     enabled: scan?.format === 'obj' && scan.byteCount <= MAX_PICTURE_BYTE_COUNT,
@@ -48,9 +48,11 @@ export function ScanPicture({scan, style}) {
       <ErrorBoundary fallback={renderIcon}>
         {projection ? <MeshCanvas model={model} projection={projection} /> : renderIcon()}
       </ErrorBoundary>
-      <View style={styles.badge}>
-        <Icon name="rotate-3d" size={16} color={darkColors.text} />
-      </View>
+      {hasBadge && (
+        <View style={styles.badge}>
+          <Icon name="rotate-3d" size={16} color={darkColors.text} />
+        </View>
+      )}
     </View>
   );
 }

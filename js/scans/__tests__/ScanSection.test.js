@@ -1,4 +1,5 @@
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {createTestServices} from '../../../dev/testing/createTestServices';
 import {createTestOrder, createTestScan} from '../../../dev/testing/fixtures';
 import {renderScreen} from '../../../dev/testing/renderScreen';
 import {ScanSection} from '../ScanSection';
@@ -6,9 +7,11 @@ import {ScanSection} from '../ScanSection';
 const EVALUATION_ID = 'evaluation';
 
 function renderSection({side = 'right', bodyRegions = ['lowerLeg'], hasSensor = true, records} = {}) {
+  const services = createTestServices({apiBaseUrl: 'http://127.0.0.1'});
+  jest.spyOn(services.files, 'downloadFile').mockRejectedValue(new Error('network request failed'));
   return renderScreen(ScanSection, {
     props: {evaluationId: EVALUATION_ID, side, bodyRegions, onValuesAccepted: jest.fn()},
-    services: {scanner: {isSupported: () => hasSensor}},
+    services: {...services, scanner: {isSupported: () => hasSensor}},
     records,
   });
 }

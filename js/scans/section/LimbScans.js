@@ -105,5 +105,5 @@ function RowButton(buttonProps) {
 const styles = StyleSheet.create({
   actions: {paddingHorizontal: 14, paddingBottom: 14},
   separated: {paddingTop: 14},
-  button: {flex: 1},
+  button: {flex: 1, paddingHorizontal: 4},
 });

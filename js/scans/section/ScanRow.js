@@ -2,8 +2,10 @@ import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Button, Chip, IconButton, ListRow, ProgressBar, Row} from '../../components';
+import {radii} from '../../theme/tokens';
 import {useServices} from '../../utilities/ServicesContext';
 import {formatTimeOrDate} from '../../utilities/dates';
+import {ScanPicture} from '../ScanThumbnail';
 import {useDeleteScan} from './useDeleteScan';
 
 const UPLOAD_APPEARANCE = {
@@ -24,9 +26,9 @@ export function ScanRow({scan}) {
     <View>
       <Row gap={0} style={styles.header}>
         <ListRow
-          icon="cube-scan"
+          leading={<ScanPicture scan={scan} hasBadge={false} style={styles.picture} />}
           title={t(`sources.${scan.source}`)}
-          subtitle={`${formatTimeOrDate(scan.capturedAt, clock.now())} · ${t('pointCount', {count: scan.vertexCount})}`}
+          subtitle={`${formatTimeOrDate(scan.capturedAt, clock.now())}\n${t('pointCount', {count: scan.vertexCount})}`}
           hasChevron={false}
           onPress={() => navigation.navigate('ScanViewer', {scanId: scan.id})}
           style={styles.summary}>
@@ -63,6 +65,7 @@ export function ScanRow({scan}) {
 
 const styles = StyleSheet.create({
   header: {paddingRight: 6},
+  picture: {minWidth: 88, minHeight: 112, borderRadius: radii.field},
   summary: {flex: 1, paddingRight: 0},
   status: {marginTop: 4},
   footer: {paddingHorizontal: 14, paddingBottom: 14},

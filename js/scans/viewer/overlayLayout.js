@@ -51,10 +51,12 @@ export function layOutLabels(layouts, viewport) {
   for (const {measurement, anchor} of sortBy(visibleLayouts, 'anchor.y')) {
     const rightMargin = anchor.y > viewport.height - BUTTON_AREA.height ? BUTTON_AREA.width : EDGE_MARGIN;
     const left = clamp(anchor.x + LABEL_GAP, EDGE_MARGIN, viewport.width - rightMargin - LABEL_WIDTH);
+    // With no room on the right, the label would cover the landmark, so it goes above.
+    const top = anchor.y - (left < anchor.x + EDGE_MARGIN ? LABEL_HEIGHT + LABEL_GAP : LABEL_HEIGHT / 2);
     const occupiedTops = labels
       .filter((label) => Math.abs(label.left - left) < LABEL_WIDTH)
       .map((label) => label.top + LABEL_SPACING);
-    labels.push({measurement, left, top: Math.max(anchor.y - LABEL_HEIGHT / 2, ...occupiedTops)});
+    labels.push({measurement, left, top: Math.max(top, ...occupiedTops)});
   }
   return labels;
 }
