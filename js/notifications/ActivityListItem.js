@@ -14,10 +14,10 @@ function describeActivity(activity, t) {
       detail: t('attributedText', {name: activity.authorName, text: activity.body}),
     };
   }
-  const {toStatus, actorName: name, note: text} = activity;
+  const {action, toStatus, actorName: name, note: text} = activity;
   return {
     ...ORDER_STATUS_APPEARANCE[toStatus],
-    title: t(`stages.${toStatus}`),
+    title: t([`orders:timeline.actions.${action}`, `orders:timeline.statuses.${toStatus}`]),
     detail: text ? t('attributedText', {name, text}) : t('actor', {name}),
   };
 }

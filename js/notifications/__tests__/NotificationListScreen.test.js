@@ -7,6 +7,7 @@ import {NotificationListScreen} from '../NotificationListScreen';
 const order = createTestOrder({number: 'NO-2027-00042'});
 const labEvent = createTestOrderEvent({
   orderId: order.id,
+  action: 'advanceOrder',
   toStatus: 'in_fabrication',
   actorId: 'technician-id',
   at: '2027-01-08T10:00:00.000Z',
@@ -34,7 +35,7 @@ test('lists stage changes and comments, newest first', async () => {
 
   expect(getRowLabels()).toEqual([
     expect.stringContaining('Theo Nakamura: Please pad the navicular.'),
-    expect.stringContaining('In fabrication'),
+    expect.stringContaining('Fabrication started'),
   ]);
 });
 
@@ -50,7 +51,7 @@ test("omits the member's own activity", async () => {
 test('a row opens its order', async () => {
   const {getLastNavigation} = await renderScreen(NotificationListScreen, {records: [order, labEvent]});
 
-  fireEvent.press(screen.getByRole('button', {name: /In fabrication/}));
+  fireEvent.press(screen.getByRole('button', {name: /Fabrication started/}));
 
   expect(getLastNavigation()).toEqual({name: 'OrderDetail', params: {orderId: order.id}});
 });
@@ -73,5 +74,21 @@ test('marks only the activity since the last visit as unread', async () => {
 
   await runOperation(() => navigationRef.navigate('Notifications'));
 
-  expect(getRowLabels()).toEqual([expect.stringMatching(/^Unread, Comment/), expect.stringMatching(/^In fabrication/)]);
+  expect(getRowLabels()).toEqual([
+    expect.stringMatching(/^Unread, Comment/),
+    expect.stringMatching(/^Fabrication started/),
+  ]);
+});
+
+test('titles a failed delivery by its action, not by the status that the order returns to', async () => {
+  const failure = createTestOrderEvent({
+    orderId: order.id,
+    action: 'failDelivery',
+    toStatus: 'ready',
+    actorId: 'colleague-id',
+  });
+
+  await renderScreen(NotificationListScreen, {records: [order, failure]});
+
+  expect(screen.getByText('Delivery failed')).toBeOnTheScreen();
 });
