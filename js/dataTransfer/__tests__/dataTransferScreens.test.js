@@ -111,6 +111,21 @@ describe('DataExportScreen', () => {
     ]);
   });
 
+  test('prefers the signed billing lines to the order’s', async () => {
+    const line = {code: 'L1960', description: 'AFO', side: 'right', quantity: 1};
+    const order = createTestOrder({status: 'delivered', billingCodes: [line]});
+    const delivery = createTestDelivery({
+      orderId: order.id,
+      state: 'delivered',
+      completedAt: '2027-01-08T12:00:00.000Z',
+      proofOfDelivery: {items: [{...line, code: 'L1970'}]},
+    });
+
+    const {rows} = await exportTable('orders', [order, delivery]);
+
+    expect(rows[0]['Billing codes']).toBe('L1970-RT x1');
+  });
+
   test('names an order’s patient, device, fabricator and delivery date', async () => {
     const patient = createTestPatient({lastName: 'Álvarez'});
     const catalogItem = createTestCatalogItem({name: 'Solid AFO'});

@@ -1,15 +1,18 @@
+import {formatBillingCode} from '../../orders/billing/billingLines';
 import {FABRICATOR_CHOICES_SQL, ORDER_ROWS_SQL} from '../../orders/orderQueries';
 import {formatSidedLabel} from '../../orders/orderText';
+import {IN_JSON_ARRAY} from '../../storage/statements';
 import {toCalendarDate} from '../../utilities/dates';
 import {formatCsvHeader, formatCsvRows} from '../csvText';
 import {processInChunks} from '../processInChunks';
 
 const CHUNK_SIZE = 1000;
-const IN_ID_LIST = 'IN (SELECT value FROM json_each(?))';
 
-function formatBillingCodes(billingCodes = []) {
-  const modifiers = {left: ' LT', right: ' RT'};
-  return billingCodes.map(({code, side, quantity}) => `${code}${modifiers[side] ?? ''} x${quantity}`).join('; ');
+/** The lines that the patient signed for are the ones to bill, since they can be corrected at delivery. */
+function formatBillingCodes({billingCodes = [], delivery}) {
+  const signedLines = delivery?.proofOfDelivery?.items ?? [];
+  const lines = signedLines.length > 0 ? signedLines : billingCodes;
+  return lines.map((line) => `${formatBillingCode(line)} x${line.quantity}`).join('; ');
 }
 
 function getPatientCells(patient, t) {
@@ -43,14 +46,14 @@ function getOrderCells(order, t) {
     side: order.side === 'na' ? '' : t(`common:side.${order.side}`),
     options: snapshot?.options.map((option) => `${formatSidedLabel(option, t)}: ${option.text}`).join('; '),
     diagnoses: snapshot?.diagnoses.map(({code}) => code).join('; '),
-    billingCodes: formatBillingCodes(order.billingCodes),
+    billingCodes: formatBillingCodes(order),
     clinician: snapshot?.clinicianName,
     fabricator: order.fabricatorName,
     rush: t(order.isRush ? 'common:yes' : 'common:no'),
     createdDate: toCalendarDate(order.createdAt),
     dueDate: order.dueDate,
     promisedDate: order.promisedDate,
-    deliveredDate: order.deliveredAt && toCalendarDate(order.deliveredAt),
+    deliveredDate: order.delivery && toCalendarDate(order.delivery.completedAt),
     trackingNumber: order.trackingNumber,
   };
 }
@@ -62,18 +65,19 @@ function getOrderCells(order, t) {
 export const EXPORT_TABLES = {
   patients: {
     idSql: 'SELECT id FROM patients WHERE deleted_at IS NULL ORDER BY sort_key',
-    rowSql: `SELECT data FROM patients WHERE id ${IN_ID_LIST} ORDER BY sort_key`,
+    rowSql: `SELECT data FROM patients WHERE id ${IN_JSON_ARRAY} ORDER BY sort_key`,
     getCells: getPatientCells,
   },
   orders: {
     idSql: `SELECT o.id FROM orders o LEFT JOIN patients p ON p.id = o.patient_id
             WHERE p.deleted_at IS NULL ORDER BY o.created_at`,
+    // The unary plus makes SQLite find a delivery through the order_id index, not the state index.
     rowSql: `SELECT r.*,
                (SELECT name FROM (${FABRICATOR_CHOICES_SQL})
                 WHERE id = coalesce(r.data ->> 'labClinicId', r.data ->> 'fabricatorId')) AS fabricator_name,
-               (SELECT max(d.data ->> 'completedAt') FROM deliveries d
-                WHERE d.order_id = o.id AND +d.state = 'delivered') AS delivered_at
-             FROM (${ORDER_ROWS_SQL} AND o.id ${IN_ID_LIST}) r JOIN orders o ON o.id = r.data ->> 'id'
+               (SELECT d.data FROM deliveries d
+                WHERE d.order_id = o.id AND +d.state = 'delivered') AS delivery_data
+             FROM (${ORDER_ROWS_SQL} AND o.id ${IN_JSON_ARRAY}) r JOIN orders o ON o.id = r.data ->> 'id'
              ORDER BY o.created_at`,
     getCells: getOrderCells,
   },
