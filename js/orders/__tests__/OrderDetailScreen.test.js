@@ -14,8 +14,8 @@ async function renderPracticeOrder(orderOverrides, deliveryOverrides) {
   };
 }
 
-async function renderLabOrder() {
-  const order = createTestLabOrder();
+async function renderLabOrder(overrides) {
+  const order = createTestLabOrder(overrides);
   return {
     order,
     ...(await renderScreen(OrderDetailScreen, {role: 'technician', records: [order], params: {orderId: order.id}})),
@@ -173,4 +173,17 @@ test('says that a fabricator without an account is not told of a cancellation', 
   await pressElement(view, 'menuitem', 'Cancel order');
 
   expect(screen.getByText(/Tell the fabricator yourself/)).toBeOnTheScreen();
+});
+
+test('sends a tracking number that was cleared at Mark ready as an update', async () => {
+  const view = await renderLabOrder({status: 'in_fabrication', trackingNumber: '1Z999'});
+  await pressElement(view, 'button', 'Mark ready');
+
+  await enterText(view, 'Tracking number', '');
+  await pressElement(view, 'button', 'Mark ready');
+
+  expect(await view.getOutbox()).toMatchObject([
+    {type: 'updateFabrication', payload: {trackingNumber: ''}},
+    {type: 'advanceOrder'},
+  ]);
 });

@@ -248,3 +248,15 @@ test('falls back to the saved evaluation when the selected one is deleted', asyn
 
   expect(screen.getByText('2 of 2 measurements')).toBeOnTheScreen();
 });
+
+test('adds a device that the evaluation lacks before it opens the measurements', async () => {
+  const view = await renderEditor({evaluation: {catalogItemIds: [createTestId()]}});
+  const {catalogItemIds, measurements} = view.evaluation;
+
+  await pressElement(view, 'button', /Evaluation of/);
+
+  expect((await view.getOutbox())[0]).toMatchObject({
+    type: 'saveEvaluation',
+    payload: {status: 'complete', catalogItemIds: [...catalogItemIds, view.catalogItem.id], measurements},
+  });
+});

@@ -51,12 +51,17 @@ export function FabricationSheet({order, mode, onClose}) {
   const {promisedDate, carrier, trackingNumber} = order;
   const form = useForm({defaultValues: {promisedDate, carrier, trackingNumber}});
 
-  function saveFabrication(values) {
+  async function saveFabrication(values) {
     const payload = {...values, carrier: values.carrier.trim(), trackingNumber: values.trackingNumber.trim()};
     const options = {payload, orderFields: payload};
-    return mode === 'update'
-      ? write((batch) => batch.command('updateFabrication', order, options))
-      : runTransition('advanceOrder', options);
+    // advanceOrder keeps the stored value of an empty field, so only updateFabrication can clear one.
+    const hasClearedField = Object.keys(payload).some((field) => order[field] && !payload[field]);
+    if (mode === 'update' || hasClearedField) {
+      await write((batch) => batch.command('updateFabrication', order, options));
+    }
+    if (mode !== 'update') {
+      await runTransition('advanceOrder', options);
+    }
   }
 
   return (

@@ -57,7 +57,7 @@ export function OrderForm({order, references}) {
   const openOrderDetail = () => navigation.replace('OrderDetail', {orderId: order.id});
 
   async function openEvaluation() {
-    await editor.saveDraft();
+    await editor.saveDraftForMeasuring();
     navigation.navigate('Evaluation', {evaluationId: editor.evaluation.id, step: 'measurements', orderId: order.id});
   }
 

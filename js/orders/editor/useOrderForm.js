@@ -1,5 +1,7 @@
 import isEqual from 'lodash/isEqual';
 import {useForm, useWatch} from 'react-hook-form';
+import {toEvaluationFields, toFormValues} from '../../evaluations/evaluationForm';
+import {useEvaluation} from '../../evaluations/evaluationQueries';
 import {useFormDraft} from '../../sync/useFormDraft';
 import {useWrite} from '../../sync/useWrite';
 import {changeBillingSides, listBillingSides, suggestBillingLines} from '../billing/billingLines';
@@ -33,6 +35,7 @@ export function useOrderForm(order, references) {
     ? selectedEvaluationId
     : order.evaluationId;
   const selection = resolveOrderReferences({catalogItemId, evaluationId, labClinicId, fabricatorId}, references);
+  const evaluationQuery = useEvaluation(evaluationId);
   const evaluationScans = references.scans.filter((scan) => scan.evaluationId === evaluationId);
   const linkedScanIds = scanIds.filter((scanId) => evaluationScans.some(({id}) => id === scanId));
 
@@ -82,6 +85,26 @@ export function useOrderForm(order, references) {
     return isEqual(payload, pickOrderPayload(base)) ? base : batch.save('order', {base, payload});
   }
 
+  /** Adds the draft's device to its evaluation, whose measurement step shows only the templates of its own devices. */
+  function addEvaluationDevice(batch) {
+    const {evaluation} = selection;
+    if (!evaluation.catalogItemIds.includes(catalogItemId)) {
+      const values = {...toFormValues(evaluation), catalogItemIds: [...evaluation.catalogItemIds, catalogItemId]};
+      const payload = {patientId: evaluation.patientId, ...toEvaluationFields(values, evaluation)};
+      batch.save('evaluation', {base: evaluation, payload});
+    }
+  }
+
+  async function saveDraftForMeasuring() {
+    const savedOrder = await write((batch) => {
+      addEvaluationDevice(batch);
+      return addSave(batch);
+    });
+    draft.markSaved(savedOrder);
+    // The evaluation's form takes its base from this query when it mounts, so the result must include the save.
+    await evaluationQuery.refetch();
+  }
+
   return {
     form,
     draft,
@@ -96,6 +119,7 @@ export function useOrderForm(order, references) {
     changeOptions: (values) => changeValues({options: toOptionFormValues(selection.catalogItem, side, values)}),
     getStoredOptions,
     addSave,
+    saveDraftForMeasuring,
     saveDraft: async () => draft.markSaved(await write((batch) => addSave(batch))),
   };
 }
