@@ -2,7 +2,7 @@ const REGION_ICONS = {
   foot: 'foot-print',
   lowerLeg: 'shoe-print',
   wholeLeg: 'walk',
-  knee: 'seat-legroom-normal',
+  knee: 'bone',
   hand: 'hand-back-right-outline',
   torso: 'human',
   head: 'baby-face-outline',

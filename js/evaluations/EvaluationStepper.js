@@ -5,6 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {Keyboard} from 'react-native';
 
 import {Button, Inset, OverflowMenu, Screen, StepIndicator, useSnackbar} from '../components';
+import {formatPatientName} from '../patients/patientText';
 import {STEPS} from './evaluationForm';
 import {useEvaluationOrders} from './evaluationQueries';
 import {DiagnosisStep} from './steps/DiagnosisStep';
@@ -43,7 +44,7 @@ export function EvaluationStepper({patient, evaluation, catalogItems, order, ste
   const isReturningToOrder = Boolean(order) && (step === 'measurements' || !nextStep);
   const canDelete = evaluation?.status === 'draft' && orders?.length === 0;
   const isSaved = Boolean(evaluation) && !form.hasChanges && !form.hasInvalidText;
-  const patientName = `${patient.firstName} ${patient.lastName}`;
+  const patientName = formatPatientName(patient);
 
   async function saveThen(onSaved, saveOptions) {
     Keyboard.dismiss();

@@ -2,6 +2,7 @@ import {fireEvent, screen, userEvent, waitFor} from '@testing-library/react-nati
 
 import {createTestCatalogItem} from '../../../dev/testing/fixtures';
 import {renderScreen} from '../../../dev/testing/renderScreen';
+import {pressElement} from '../../../dev/testing/userActions';
 import {CatalogScreen} from '../CatalogScreen';
 import {CatalogItemFormScreen} from '../editor/CatalogItemFormScreen';
 
@@ -15,10 +16,6 @@ const archivedDevice = createTestCatalogItem({
 
 function renderForm(params = {catalogItemId: device.id}) {
   return renderScreen(CatalogItemFormScreen, {params, role: 'admin', records: [device, archivedDevice]});
-}
-
-async function press(name, role = 'button') {
-  await userEvent.press(await screen.findByRole(role, {name}));
 }
 
 async function pressText(text) {
@@ -35,7 +32,7 @@ async function findMutation({getOutbox}) {
 }
 
 async function saveDevice(view) {
-  await press('Save device');
+  await pressElement(view, 'button', 'Save device');
   return (await findMutation(view)).payload;
 }
 
@@ -58,9 +55,9 @@ describe('list', () => {
 
 describe('device', () => {
   test('requires a name and a body region', async () => {
-    await renderForm({});
+    const view = await renderForm({});
 
-    await press('Save device');
+    await pressElement(view, 'button', 'Save device');
 
     expect(await screen.findByText('Enter a name.')).toBeOnTheScreen();
     expect(screen.getByText('Choose a body part.')).toBeOnTheScreen();
@@ -69,7 +66,7 @@ describe('device', () => {
   test('is duplicated as a new record', async () => {
     const view = await renderForm({sourceItemId: device.id});
 
-    await press('Save device');
+    await pressElement(view, 'button', 'Save device');
 
     const {recordId, payload} = await findMutation(view);
     expect(recordId).not.toBe(device.id);
@@ -79,9 +76,9 @@ describe('device', () => {
   test('is archived after confirmation', async () => {
     const view = await renderForm();
 
-    await press('More actions');
-    await press('Archive', 'menuitem');
-    await press('Archive');
+    await pressElement(view, 'button', 'More actions');
+    await pressElement(view, 'menuitem', 'Archive');
+    await pressElement(view, 'button', 'Archive');
 
     expect((await findMutation(view)).payload.isArchived).toBe(true);
   });
@@ -99,7 +96,7 @@ describe('measurements', () => {
   test('reuses the key of another device of the body region', async () => {
     const view = await renderForm();
 
-    await press('Add required measurement');
+    await pressElement(view, 'button', 'Add required measurement');
     await pressText('Ankle width');
 
     expect((await saveDevice(view)).measurementTemplate).toEqual([...device.measurementTemplate, ANKLE_WIDTH]);
@@ -108,10 +105,10 @@ describe('measurements', () => {
   test('creates a custom measurement', async () => {
     const view = await renderForm();
 
-    await press('Add optional measurement');
-    await press('Create your own');
+    await pressElement(view, 'button', 'Add optional measurement');
+    await pressElement(view, 'button', 'Create your own');
     fillFields({Name: 'Shin girth', 'Usually from': '100', 'Usually up to': '450,5'});
-    await press('Add');
+    await pressElement(view, 'button', 'Add');
 
     expect((await saveDevice(view)).optionalMeasurements).toEqual([
       {key: expect.any(String), label: 'Shin girth', hint: '', kind: 'circumference', minMm: 100, maxMm: 450.5},
@@ -119,11 +116,11 @@ describe('measurements', () => {
   });
 
   test('rejects an inverted range', async () => {
-    await renderForm();
+    const view = await renderForm();
 
     await pressText('Foot length');
     fillFields({'Usually up to': '50'});
-    await press('Done');
+    await pressElement(view, 'button', 'Done');
 
     expect(await screen.findByText('Enter more than the lower value.')).toBeOnTheScreen();
   });
@@ -132,7 +129,7 @@ describe('measurements', () => {
     const view = await renderForm();
 
     await pressText('Foot length');
-    await press('Remove');
+    await pressElement(view, 'button', 'Remove');
 
     expect((await saveDevice(view)).measurementTemplate).toMatchObject([{key: 'calfCircumference'}]);
   });
@@ -142,10 +139,10 @@ describe('options', () => {
   test('adds a choice option with the selected default', async () => {
     const view = await renderForm();
 
-    await press('Add option');
+    await pressElement(view, 'button', 'Add option');
     fillFields({Name: 'Closure', 'Choice 1': 'Hook and loop', 'Choice 2': 'Buckle'});
-    await press('Buckle', 'radio');
-    await press('Add');
+    await pressElement(view, 'radio', 'Buckle');
+    await pressElement(view, 'button', 'Add');
 
     const {choices, defaultValue} = (await saveDevice(view)).options[1];
     expect(choices).toMatchObject([{label: 'Hook and loop'}, {label: 'Buckle', value: defaultValue}]);
@@ -155,19 +152,19 @@ describe('options', () => {
     const view = await renderForm();
 
     await pressText('Material');
-    await press('Remove choice 1');
-    await press('Done');
+    await pressElement(view, 'button', 'Remove choice 1');
+    await pressElement(view, 'button', 'Done');
 
     expect((await saveDevice(view)).options[0].defaultValue).toBe('copolymer');
   });
 
   test('rejects a default outside the range of a number option', async () => {
-    await renderForm();
+    const view = await renderForm();
 
-    await press('Add option');
-    await press('A number', 'radio');
+    await pressElement(view, 'button', 'Add option');
+    await pressElement(view, 'radio', 'A number');
     fillFields({Name: 'Angle', Lowest: '-10', Highest: '10', Default: '15'});
-    await press('Add');
+    await pressElement(view, 'button', 'Add');
 
     expect(await screen.findByText('Enter a value within the range.')).toBeOnTheScreen();
   });
@@ -176,9 +173,9 @@ describe('options', () => {
 test('stores a billing code in upper case', async () => {
   const view = await renderForm();
 
-  await press('Add billing code');
+  await pressElement(view, 'button', 'Add billing code');
   fillFields({'HCPCS code': ' l2820 ', Description: 'Soft interface'});
-  await press('Add');
+  await pressElement(view, 'button', 'Add');
 
   expect((await saveDevice(view)).billingCodes[1]).toEqual({
     code: 'L2820',

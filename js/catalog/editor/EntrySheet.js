@@ -23,7 +23,7 @@ export function EntrySheet({title, form, onSave, onRemove, onClose, children}) {
       onClose={closeSheet}
       footer={
         <Row gap={12}>
-          {onRemove && <Button label={t('actions.remove')} variant="secondary" onPress={onRemove} />}
+          {onRemove && <Button label={t('actions.remove')} variant="dangerText" onPress={onRemove} />}
           <Button
             label={t(onRemove ? 'actions.done' : 'actions.add')}
             style={styles.primaryButton}

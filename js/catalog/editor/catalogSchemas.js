@@ -3,7 +3,7 @@ import {z} from 'zod';
 import {parseDecimal} from '../../utilities/numbers';
 import {MAX_MEASUREMENT_MM} from '../measurementUnits';
 
-export const MAX_LEAD_TIME_DAYS = 365;
+const MAX_LEAD_TIME_DAYS = 365;
 export const CHOICE_TYPES = ['choice', 'color'];
 
 const requiredText = (message) => z.string().trim().min(1, message);

@@ -1,6 +1,7 @@
 import {act, fireEvent, screen, userEvent, waitFor} from '@testing-library/react-native';
 import {createTestId} from '../../../dev/testing/fixtures';
 import {renderScreen} from '../../../dev/testing/renderScreen';
+import {enterText, pressElement} from '../../../dev/testing/userActions';
 import {EvaluationScreen} from '../EvaluationScreen';
 import {PatientEvaluationSection} from '../PatientEvaluationSection';
 import {
@@ -8,12 +9,10 @@ import {
   device,
   findLastPayload,
   patient,
-  press,
   renderDiagnosisStep,
   renderEvaluation,
   renderMeasurementStep,
   torsoDevice,
-  typeInto,
 } from './evaluationScreenFixtures';
 
 describe('patient step', () => {
@@ -23,8 +22,8 @@ describe('patient step', () => {
   test('saves a draft on Next', async () => {
     const view = await renderNewEvaluation();
 
-    typeInto('Weight', '71,5');
-    await press('Next: Diagnosis');
+    await enterText(view, 'Weight', '71,5');
+    await pressElement(view, 'button', 'Next: Diagnosis');
 
     expect(await screen.findByRole('heading', {name: 'Diagnosis'})).toBeOnTheScreen();
     expect(await findLastPayload(view)).toMatchObject({patientId: patient.id, status: 'draft', weightKg: 71.5});
@@ -33,7 +32,7 @@ describe('patient step', () => {
   test('creates no record when closed unchanged', async () => {
     const view = await renderNewEvaluation();
 
-    await press('Close');
+    await pressElement(view, 'button', 'Close');
 
     expect(await view.getOutbox()).toEqual([]);
   });
@@ -50,10 +49,10 @@ describe('patient step', () => {
   });
 
   test('rejects a weight of zero', async () => {
-    await renderNewEvaluation();
+    const view = await renderNewEvaluation();
 
-    typeInto('Weight', '0');
-    await press('Next: Diagnosis');
+    await enterText(view, 'Weight', '0');
+    await pressElement(view, 'button', 'Next: Diagnosis');
 
     expect(screen.getByText('Enter more than 0, up to 700 kg.')).toBeOnTheScreen();
   });
@@ -61,9 +60,9 @@ describe('patient step', () => {
 
 describe('diagnosis step', () => {
   test('requires a side and a device', async () => {
-    await renderDiagnosisStep();
+    const view = await renderDiagnosisStep();
 
-    await press('Next: Measurements');
+    await pressElement(view, 'button', 'Next: Measurements');
 
     expect(screen.getByText('Choose the side.')).toBeOnTheScreen();
     expect(screen.getByText('Choose at least one device.')).toBeOnTheScreen();
@@ -72,10 +71,10 @@ describe('diagnosis step', () => {
   test('derives the side from the diagnosis and the level from the device', async () => {
     const view = await renderDiagnosisStep();
 
-    typeInto('Code, words or abbreviation', 'drop foot');
-    await press(/M21.372/);
-    await press('Solid AFO', 'checkbox');
-    await press('Next: Measurements');
+    await enterText(view, 'Code, words or abbreviation', 'drop foot');
+    await pressElement(view, 'button', /M21.372/);
+    await pressElement(view, 'checkbox', 'Solid AFO');
+    await pressElement(view, 'button', 'Next: Measurements');
 
     expect(await findLastPayload(view)).toMatchObject({
       side: 'left',
@@ -87,8 +86,8 @@ describe('diagnosis step', () => {
   test('sets side na for a midline device', async () => {
     const view = await renderDiagnosisStep();
 
-    await press('TLSO', 'checkbox');
-    await press('Next: Measurements');
+    await pressElement(view, 'checkbox', 'TLSO');
+    await pressElement(view, 'button', 'Next: Measurements');
 
     expect((await findLastPayload(view)).side).toBe('na');
   });
@@ -96,24 +95,24 @@ describe('diagnosis step', () => {
   test('removes a diagnosis', async () => {
     const view = await renderEvaluation(createEvaluation(), {params: {step: 'diagnosis'}});
 
-    await press('Remove M21.371');
-    await press('Next: Measurements');
+    await pressElement(view, 'button', 'Remove M21.371');
+    await pressElement(view, 'button', 'Next: Measurements');
 
     expect((await findLastPayload(view)).diagnoses).toEqual([]);
   });
 
   test('requires a side again after a midline device is moved to a limb', async () => {
-    await renderEvaluation(createEvaluation({side: 'na'}), {params: {step: 'notes'}});
+    const view = await renderEvaluation(createEvaluation({side: 'na'}), {params: {step: 'notes'}});
 
-    await press('Finish evaluation');
+    await pressElement(view, 'button', 'Finish evaluation');
 
     expect(await screen.findByText('Choose the side.')).toBeOnTheScreen();
   });
 
   test('warns when a diagnosis names the other side', async () => {
-    await renderEvaluation(createEvaluation(), {params: {step: 'diagnosis'}});
+    const view = await renderEvaluation(createEvaluation(), {params: {step: 'diagnosis'}});
 
-    await press('Left', 'radio');
+    await pressElement(view, 'radio', 'Left');
 
     expect(screen.getByText('This code names the right side, but the evaluation is for the left.')).toBeOnTheScreen();
   });
@@ -126,7 +125,7 @@ describe('leaving', () => {
   test('saves the changes', async () => {
     const view = await renderMeasurementStep();
 
-    typeInto('Foot length', '245');
+    await enterText(view, 'Foot length', '245');
     await removeScreen(view);
 
     expect((await findLastPayload(view)).measurements).toMatchObject([{key: 'footLength', value: 245}]);
@@ -135,9 +134,9 @@ describe('leaving', () => {
   test('asks before dropping invalid text', async () => {
     const view = await renderMeasurementStep();
 
-    typeInto('Foot length', '24x');
+    await enterText(view, 'Foot length', '24x');
     await removeScreen(view);
-    await press('Keep editing');
+    await pressElement(view, 'button', 'Keep editing');
 
     expect(await screen.findByLabelText('Foot length')).toHaveDisplayValue('24x');
   });
@@ -145,9 +144,9 @@ describe('leaving', () => {
   test('deletes a draft after confirmation', async () => {
     const view = await renderMeasurementStep();
 
-    await press('More actions');
-    await press('Delete draft', 'menuitem');
-    await press('Delete draft');
+    await pressElement(view, 'button', 'More actions');
+    await pressElement(view, 'menuitem', 'Delete draft');
+    await pressElement(view, 'button', 'Delete draft');
 
     await waitFor(async () => expect(await view.getOutbox()).toMatchObject([{type: 'deleteEvaluation'}]));
   });
@@ -158,8 +157,8 @@ describe('complete evaluation', () => {
     const evaluation = createEvaluation({status: 'draft'});
     const view = await renderEvaluation(evaluation);
 
-    await press('Finish evaluation');
-    await press('Create order from evaluation');
+    await pressElement(view, 'button', 'Finish evaluation');
+    await pressElement(view, 'button', 'Create order from evaluation');
 
     expect((await findLastPayload(view)).status).toBe('complete');
     expect(view.getLastNavigation()).toEqual({
@@ -171,7 +170,7 @@ describe('complete evaluation', () => {
   test('asks which of several devices to order', async () => {
     const view = await renderEvaluation(createEvaluation({catalogItemIds: [device.id, torsoDevice.id]}));
 
-    await press('Create order from evaluation');
+    await pressElement(view, 'button', 'Create order from evaluation');
     await userEvent.press(await screen.findByText('TLSO'));
 
     expect(view.getLastNavigation().params.catalogItemId).toBe(torsoDevice.id);
@@ -181,8 +180,8 @@ describe('complete evaluation', () => {
     const view = await renderEvaluation(createEvaluation());
 
     await userEvent.press(screen.getByText('Edit notes'));
-    typeInto('Notes', 'Skin intact.');
-    await press('Close');
+    await enterText(view, 'Notes', 'Skin intact.');
+    await pressElement(view, 'button', 'Close');
 
     expect(await screen.findByText('Skin intact.')).toBeOnTheScreen();
     expect(await findLastPayload(view)).toMatchObject({status: 'complete', notes: 'Skin intact.'});
@@ -199,7 +198,7 @@ test('opens an evaluation from the patient section', async () => {
   const evaluation = createEvaluation();
   const view = await renderScreen(PatientEvaluationSection, {props: {patientId: patient.id}, records: [evaluation]});
 
-  await press(/M21.371 Foot drop/);
+  await pressElement(view, 'button', /M21.371 Foot drop/);
 
   expect(view.getLastNavigation()).toEqual({name: 'Evaluation', params: {evaluationId: evaluation.id}});
 });

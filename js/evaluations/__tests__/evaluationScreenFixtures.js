@@ -1,4 +1,4 @@
-import {fireEvent, screen, userEvent, waitFor} from '@testing-library/react-native';
+import {waitFor} from '@testing-library/react-native';
 import {createTestCatalogItem, createTestEvaluation, createTestPatient} from '../../../dev/testing/fixtures';
 import {renderScreen} from '../../../dev/testing/renderScreen';
 import {EvaluationScreen} from '../EvaluationScreen';
@@ -28,14 +28,6 @@ export function renderDiagnosisStep() {
   return renderEvaluation(
     createEvaluation({status: 'draft', side: null, level: '', diagnoses: [], catalogItemIds: []}),
   );
-}
-
-export async function press(name, role = 'button') {
-  await userEvent.press(await screen.findByRole(role, {name}));
-}
-
-export function typeInto(label, text) {
-  fireEvent.changeText(screen.getByLabelText(label), text);
 }
 
 export async function findLastPayload({getOutbox}) {

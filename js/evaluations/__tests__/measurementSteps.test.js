@@ -1,23 +1,22 @@
 import {screen} from '@testing-library/react-native';
 import {createTestOrder} from '../../../dev/testing/fixtures';
+import {enterText, pressElement} from '../../../dev/testing/userActions';
 import {setPreference} from '../../storage/preferencesSlice';
 import {
   createEvaluation,
   device,
   findLastPayload,
-  press,
   renderEvaluation,
   renderMeasurementStep,
-  typeInto,
 } from './evaluationScreenFixtures';
 
 describe('measurement step', () => {
   test('saves each side of a bilateral evaluation', async () => {
     const view = await renderMeasurementStep({side: 'bilateral'});
 
-    typeInto('Calf circumference, left', '310');
-    typeInto('Calf circumference, right', '335');
-    await press('Next: Scan');
+    await enterText(view, 'Calf circumference, left', '310');
+    await enterText(view, 'Calf circumference, right', '335');
+    await pressElement(view, 'button', 'Next: Scan');
 
     expect((await findLastPayload(view)).measurements).toMatchObject([
       {side: 'left', value: 310},
@@ -26,11 +25,11 @@ describe('measurement step', () => {
   });
 
   test('shows a value typed in cm with a decimal comma in mm', async () => {
-    await renderMeasurementStep();
+    const view = await renderMeasurementStep();
 
-    await press('cm', 'radio');
-    typeInto('Calf circumference', '23,5');
-    await press('mm', 'radio');
+    await pressElement(view, 'radio', 'cm');
+    await enterText(view, 'Calf circumference', '23,5');
+    await pressElement(view, 'radio', 'mm');
 
     expect(screen.getByLabelText('Calf circumference')).toHaveDisplayValue('235');
   });
@@ -39,27 +38,27 @@ describe('measurement step', () => {
     ['1,234.5', 'Use one decimal mark and no thousands separator.'],
     ['12abc', 'Use digits only, like 23.5.'],
   ])('stays on the step and explains %s', async (text, expectedMessage) => {
-    await renderMeasurementStep();
+    const view = await renderMeasurementStep();
 
-    typeInto('Calf circumference', text);
-    await press('Next: Scan');
+    await enterText(view, 'Calf circumference', text);
+    await pressElement(view, 'button', 'Next: Scan');
 
     expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
   });
 
   test('offers 36 cm for a calf of 36 mm', async () => {
-    await renderMeasurementStep();
+    const view = await renderMeasurementStep();
 
-    typeInto('Calf circumference', '36');
-    await press('Use 36 cm');
+    await enterText(view, 'Calf circumference', '36');
+    await pressElement(view, 'button', 'Use 36 cm');
 
     expect(screen.getByLabelText('Calf circumference')).toHaveDisplayValue('360');
   });
 
   test('reveals optional measurements on request', async () => {
-    await renderMeasurementStep();
+    const view = await renderMeasurementStep();
 
-    await press('1 optional measurement');
+    await pressElement(view, 'button', '1 optional measurement');
 
     expect(screen.getByLabelText('Calf width')).toBeOnTheScreen();
   });
@@ -83,7 +82,7 @@ describe('measurement step', () => {
   test('does not save an unchanged step', async () => {
     const view = await renderMeasurementStep();
 
-    await press('Next: Scan');
+    await pressElement(view, 'button', 'Next: Scan');
     await screen.findByRole('heading', {name: 'Scan'});
 
     expect(await view.getOutbox()).toEqual([]);
@@ -116,8 +115,8 @@ describe('scan step', () => {
       {key: 'footLength', side: 'right', valueMm: 250},
     ]);
 
-    await press('By hand 245 mm', 'radio');
-    await press('Save measurements');
+    await pressElement(view, 'radio', 'By hand 245 mm');
+    await pressElement(view, 'button', 'Save measurements');
 
     expect((await findLastPayload(view)).measurements).toMatchObject([
       {value: 341, source: 'scan'},

@@ -6,8 +6,7 @@ import {namesOppositeSide} from './diagnosisSide';
 import {splitDiagnosisWords} from './diagnosisText';
 import {searchStarterCodes} from './starterCodeSearch';
 
-export const MAX_RESULT_COUNT = 50;
-
+const MAX_RESULT_COUNT = 50;
 const CODE_SYSTEM = 'ICD-10-CM';
 
 /** The full code set decides which starter codes still exist, and supplies their current labels. */

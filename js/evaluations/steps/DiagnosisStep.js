@@ -1,8 +1,9 @@
 import without from 'lodash/without';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 
 import fieldLimits from '../../api/generated/fieldLimits.json';
-import {Banner, Pills, ScrollBody, SelectField, Stack} from '../../components';
+import {Banner, FieldFrame, Pills, ScrollBody, SelectField, Stack, Text} from '../../components';
 import {DiagnosisList} from '../diagnoses/DiagnosisList';
 import {DiagnosisPicker} from '../diagnoses/DiagnosisPicker';
 import {getDiagnosisSide} from '../diagnoses/diagnosisSide';
@@ -55,13 +56,21 @@ export function DiagnosisStep({form: {values, devices, changeValues}, errors, in
           />
         )}
       </Stack>
-      <Pills
-        label={t('diagnosis.side')}
-        options={(needsSide(devices) ? LIMB_SIDES : ['na']).map((value) => ({value, label: t(`common:side.${value}`)}))}
-        value={side}
-        onChange={(nextSide) => changeValues({side: nextSide})}
-        error={errors.side && t(`feedback.${errors.side}`)}
-      />
+      {needsSide(devices) ? (
+        <Pills
+          label={t('diagnosis.side')}
+          options={LIMB_SIDES.map((value) => ({value, label: t(`common:side.${value}`)}))}
+          value={side}
+          onChange={(nextSide) => changeValues({side: nextSide})}
+          error={errors.side && t(`feedback.${errors.side}`)}
+        />
+      ) : (
+        <FieldFrame label={t('diagnosis.side')}>
+          <Text color="secondaryText" style={styles.noSide}>
+            {t('diagnosis.noSide')}
+          </Text>
+        </FieldFrame>
+      )}
       {availableItems.length === 0 && <Banner tone="warning" message={t('diagnosis.emptyCatalog')} />}
       <Pills
         label={t('diagnosis.devices')}
@@ -84,3 +93,6 @@ export function DiagnosisStep({form: {values, devices, changeValues}, errors, in
     </ScrollBody>
   );
 }
+
+// As tall as the pills that it replaces, so the devices below do not move when one is chosen.
+const styles = StyleSheet.create({noSide: {paddingVertical: 9, paddingHorizontal: 4}});

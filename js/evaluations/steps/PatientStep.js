@@ -15,6 +15,7 @@ import {
   Text,
   TextField,
 } from '../../components';
+import {formatPatientName} from '../../patients/patientText';
 import {formatDate} from '../../utilities/dates';
 import {parseDecimal} from '../../utilities/numbers';
 import {getInitials} from '../../utilities/text';
@@ -37,7 +38,7 @@ export function PatientStep({form: {values, changeValues}, errors, inputsById, p
           <Row gap={12}>
             <Avatar initials={getInitials(patient.firstName, patient.lastName)} size={52} />
             <Text variant="heading" style={styles.name}>
-              {patient.firstName} {patient.lastName}
+              {formatPatientName(patient)}
             </Text>
             <IconButton
               icon="pencil-outline"

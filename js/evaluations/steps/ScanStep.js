@@ -2,7 +2,7 @@ import uniq from 'lodash/uniq';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {ScrollBody, useSnackbar} from '../../components';
+import {ScrollBody, Stack, Text, useSnackbar} from '../../components';
 import {ScanSection} from '../../scans/ScanSection';
 import {upsertEntry} from '../measurements/measurementEntries';
 import {createMeasurementGroups, listMeasurementFields} from '../measurements/measurementGroups';
@@ -34,7 +34,10 @@ export function ScanStep({form: {values, devices, changeValues, saveEvaluation},
 
   return (
     <ScrollBody gap={16}>
-      <StepHeading step="scan" devices={devices} />
+      <Stack gap={4}>
+        <StepHeading step="scan" devices={devices} />
+        <Text color="secondaryText">{t('scan.optional')}</Text>
+      </Stack>
       <ScanSection
         evaluationId={evaluation.id}
         side={values.side}

@@ -15,6 +15,7 @@ import {
   Stack,
   Text,
 } from '../../components';
+import {formatPatientName} from '../../patients/patientText';
 import {ScanCard} from '../../scans/ScanCard';
 import {useEvaluationScans} from '../../scans/useScans';
 import {useRecord} from '../../storage/queryHooks';
@@ -68,7 +69,7 @@ export function EvaluationSummary({patient, evaluation, catalogItems, onEdit}) {
   return (
     <Screen
       title={t('title')}
-      subtitle={`${patient.firstName} ${patient.lastName}`}
+      subtitle={formatPatientName(patient)}
       actions={
         <IconButton icon="pencil-outline" label={t('summary.edit.evaluation')} onPress={() => onEdit('patient')} />
       }
