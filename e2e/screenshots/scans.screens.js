@@ -45,3 +45,21 @@ test('scan import', async ({practice, openDevice, captureScreen}) => {
   await waitForMesh(page);
   await captureScreen(page, 'scan-import', {isMainScreen: true});
 });
+
+test('failed scan upload', async ({practice, lab, openDevice, captureScreen}) => {
+  const patient = await practice.createPatient();
+  const page = await openDevice(practice.clinician);
+  await page.route('**/api/scans', (route) => route.fulfill({status: 422, json: {code: 'invalid_request'}}));
+  await openScanStep(page, patient);
+  await chooseScanFile(page, TAPERED_LIMB_FILE);
+  await pressButton(page, 'Import in meters');
+  await pressButton(page, 'Accept scan');
+  await expect(page.getByRole('button', {name: 'Retry'})).toBeVisible({timeout: 90_000});
+  await captureScreen(page, 'scan-step-upload-failed');
+
+  await pressButton(page, 'Next: Notes');
+  await pressButton(page, 'Finish evaluation');
+  await pressButton(page, 'Create order from evaluation');
+  await expect(page.getByText(lab.clinic.name)).toBeVisible();
+  await captureScreen(page, 'orders-editor-upload-failed');
+});

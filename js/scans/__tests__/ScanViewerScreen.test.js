@@ -3,6 +3,7 @@ import {createTube} from '../../../dev/shapes/createTube';
 import {createTestServices} from '../../../dev/testing/createTestServices';
 import {createTestOrder, createTestScan} from '../../../dev/testing/fixtures';
 import {renderScreen} from '../../../dev/testing/renderScreen';
+import {pressElement} from '../../../dev/testing/userActions';
 import {encodeScanObj} from '../meshFiles/scanObj';
 import {ScanViewerScreen} from '../ScanViewerScreen';
 
@@ -26,8 +27,14 @@ async function renderViewer({scanOverrides, isOnline = true} = {}) {
   const snapshot = {measurements: [{key: 'mptCircumference', label: 'Circumference at MPT'}]};
   const order = createTestOrder({number: 'NG-2027-00042', status: 'submitted', scanIds: [scan.id], snapshot});
   const params = {scanId: scan.id, orderId: order.id};
-  await renderScreen(ScanViewerScreen, {params, records: [scan, order], role: 'technician', services, isOnline});
-  return {sharer};
+  const view = await renderScreen(ScanViewerScreen, {
+    params,
+    records: [scan, order],
+    role: 'technician',
+    services,
+    isOnline,
+  });
+  return {...view, sharer};
 }
 
 test('downloads the scan and lists its landmarks under the order’s labels', async () => {
@@ -45,6 +52,17 @@ test.each([
   fireEvent.press(await screen.findByRole('button', {name: buttonName}));
 
   await waitFor(() => expect(sharer.shareFile).toHaveBeenCalledWith(expect.objectContaining({name: expectedName})));
+});
+
+test('records an export for the audit log', async () => {
+  const view = await renderViewer();
+  await screen.findByRole('button', {name: 'Export STL'});
+
+  await pressElement(view, 'button', 'Export STL');
+
+  expect(await view.getOutbox()).toMatchObject([
+    {type: 'recordAccess', payload: {action: 'export', recordType: 'scan'}},
+  ]);
 });
 
 test('offers a USDZ scan as its original file', async () => {

@@ -17,7 +17,7 @@ export function readPlyCorners(bytes) {
   checkTriangleCount(faceCount);
   const geometry = new PLYLoader().parse(isAscii ? decodeAscii(bytes, elementCount) : new Uint8Array(bytes).buffer);
   const corners = listCorners(geometry);
-  // PLYLoader skips a face that is cut short or has more than four corners.
+  // PLYLoader skips a face that is cut short.
   if (corners.length / 9 < faceCount) {
     throw new MeshFileError('damaged', `PLY declares ${faceCount} faces, ${corners.length / 9} triangles are readable`);
   }

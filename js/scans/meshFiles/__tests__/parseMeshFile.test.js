@@ -77,6 +77,24 @@ test.each([
   expect(() => parseContent(name, content)).toThrow(expect.objectContaining({code}));
 });
 
+test('loads a PLY pentagon beside a quad', () => {
+  const content = `ply
+format ascii 1.0
+element vertex 6
+property float x
+property float y
+property float z
+element face 2
+property list uchar int vertex_indices
+end_header
+0 0 0\n1 0 0\n2 1 0\n1 2 0\n0 1 0\n0 0 1
+5 0 1 2 3 4
+4 0 1 2 5
+`;
+
+  expect(countTriangles(parseContent('limb.ply', content))).toBe(5);
+});
+
 test('rejects a file over 64 MB', () => {
   expect(() => parseMeshFile('limb.obj', new Uint8Array(MAX_BYTE_COUNT + 1))).toThrow(
     expect.objectContaining({code: 'tooLarge'}),
