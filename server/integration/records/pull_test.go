@@ -74,6 +74,30 @@ func TestRotatedEpochResetsThePull(t *testing.T) {
 	assert.NotEmpty(t, page.Changes)
 }
 
+func TestCursorAheadOfTheFeedResetsThePull(t *testing.T) {
+	f := createFixture(t)
+	f.Practice.Pull(t)
+	require.NoError(t, f.Server.DB.Exec("UPDATE feed_counters SET last_sequence = 1 WHERE clinic_id = ?", f.Practice.ClinicID).Error)
+
+	assert.True(t, f.Practice.PullPage(t, f.Practice.Cursor).IsReset)
+}
+
+func TestEachOfConcurrentPullsIsAuditedOnce(t *testing.T) {
+	f := createFixture(t)
+	const pullCount = 20
+
+	var pulls sync.WaitGroup
+	for range pullCount {
+		pulls.Go(func() { f.Lab.PullPage(t, "") })
+	}
+	pulls.Wait()
+
+	var eventCount int64
+	query := f.Server.DB.Table("audit_events").Where("clinic_id = ? AND action = 'pull'", f.Lab.ClinicID)
+	require.NoError(t, query.Count(&eventCount).Error)
+	assert.EqualValues(t, pullCount, eventCount)
+}
+
 func TestCursorCannotPassAnUncommittedWrite(t *testing.T) {
 	f := createIsolatedFixture(t)
 	submit := f.Practice.NewMutation(t, "submitOrder", f.CreateDraft(t, nil), nil)

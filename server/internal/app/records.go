@@ -8,6 +8,7 @@ import (
 	"github.com/google/uuid"
 
 	"trimline/server/api"
+	"trimline/server/internal/audit"
 	"trimline/server/internal/catalog"
 	"trimline/server/internal/clinic"
 	"trimline/server/internal/delivery"
@@ -41,7 +42,9 @@ func newRecordComponents(base baseComponents) (recordComponents, error) {
 	}
 	files := &filetransfer.Service{DB: base.DB, Feed: base.Feed, Files: fileStore, Now: base.Now}
 	return recordComponents{
-		Services:          httpapi.RecordServices{DB: base.DB, Feed: base.Feed, Mutations: mutations, Files: files},
+		Services: httpapi.RecordServices{
+			ReadAudit: &audit.GroupRecorder{DB: base.DB}, Feed: base.Feed, Mutations: mutations, Files: files,
+		},
 		OnPracticeCreated: catalog.SeedStarterItems,
 		OnPracticeUpdated: order.RepublishSharedOrders,
 		PurgePatients: func(ctx context.Context) error {

@@ -28,28 +28,34 @@ type Page struct {
 // ReadPage returns the changes of clinicID after the cursor since. An empty since starts from zero. So does one that
 // is malformed, belongs to another clinic or epoch, or is ahead of the feed, and the page then has isReset.
 func (feed *Feed) ReadPage(ctx context.Context, clinicID uuid.UUID, since string) (Page, error) {
+	position, isValid := parseCursor(since)
+	if isValid && position.ClinicID == clinicID {
+		// Rows prove the cursor valid, so the usual pull is one query.
+		page, err := feed.readPageAfter(ctx, position, false)
+		if err != nil || page.ChangeCount > 0 {
+			return page, err
+		}
+		head, err := feed.readHead(ctx, clinicID)
+		if err != nil || (position.Epoch == head.Epoch && position.Sequence <= head.Sequence) {
+			return page, err
+		}
+	}
 	head, err := feed.readHead(ctx, clinicID)
 	if err != nil {
 		return Page{}, err
 	}
-	position, isValid := parseCursor(since)
-	isValid = isValid && position.ClinicID == clinicID && position.Epoch == head.Epoch && position.Sequence <= head.Sequence
-	if !isValid {
-		position = cursor{ClinicID: clinicID, Epoch: head.Epoch}
-	}
+	return feed.readPageAfter(ctx, cursor{ClinicID: clinicID, Epoch: head.Epoch}, since != "")
+}
 
-	page := Page{Body: []byte(`{"changes":[`), AfterSequence: position.Sequence, LastSequence: position.Sequence}
-	if position.Sequence < head.Sequence {
-		if err := feed.appendChanges(ctx, &page, clinicID); err != nil {
-			return Page{}, fmt.Errorf("read feed of clinic %s after sequence %d: %w", clinicID, position.Sequence, err)
-		}
+// readPageAfter returns an empty page if position has another epoch.
+func (feed *Feed) readPageAfter(ctx context.Context, position cursor, isReset bool) (page Page, err error) {
+	page = Page{Body: []byte(`{"changes":[`), AfterSequence: position.Sequence, LastSequence: position.Sequence}
+	if err := feed.appendChanges(ctx, &page, position); err != nil {
+		return Page{}, fmt.Errorf("read feed of clinic %s after sequence %d: %w", position.ClinicID, position.Sequence, err)
 	}
-
-	// Compaction only moves a row to a higher sequence, so the feed always has a row at or above the head.
-	hasMore := page.LastSequence < head.Sequence
 	position.Sequence = page.LastSequence
 	position.RemainingCount -= int64(page.ChangeCount)
-	if !hasMore {
+	if isFull := page.ChangeCount == maxPageRowCount || len(page.Body) >= maxPageByteCount; !isFull {
 		position.RemainingCount = 0
 	} else if position.RemainingCount <= 0 {
 		if position.RemainingCount, err = feed.countEntriesAfter(ctx, position); err != nil {
@@ -57,7 +63,7 @@ func (feed *Feed) ReadPage(ctx context.Context, clinicID uuid.UUID, since string
 		}
 	}
 	page.Body = fmt.Appendf(page.Body, `],"cursor":%q,"hasMore":%t,"remainingCount":%d,"isReset":%t}`,
-		encodeCursor(position), hasMore, position.RemainingCount, since != "" && !isValid)
+		encodeCursor(position), position.RemainingCount > 0, position.RemainingCount, isReset)
 	return page, nil
 }
 
@@ -88,13 +94,14 @@ func (feed *Feed) readHead(ctx context.Context, clinicID uuid.UUID) (cursor, err
 	return head, nil
 }
 
-func (feed *Feed) appendChanges(ctx context.Context, page *Page, clinicID uuid.UUID) (err error) {
+func (feed *Feed) appendChanges(ctx context.Context, page *Page, position cursor) (err error) {
 	// With the limit in a subquery the planner reads the index in order. With a plain limit, and no statistics yet for
 	// a freshly imported clinic, it sorts the whole remaining feed for every page.
 	rows, err := feed.db.WithContext(ctx).Raw(`
 		SELECT sequence, concat('{"type":"', record_type, '","id":"', record_id, '","record":', payload, '}')
-		FROM feed_entries WHERE clinic_id = ? AND sequence > ? ORDER BY sequence LIMIT (SELECT ?::integer)`,
-		clinicID, page.AfterSequence, maxPageRowCount,
+		FROM feed_entries WHERE clinic_id = ? AND sequence > ? AND (SELECT epoch FROM sync_epoch) = ?
+		ORDER BY sequence LIMIT (SELECT ?::integer)`,
+		position.ClinicID, position.Sequence, position.Epoch, maxPageRowCount,
 	).Rows()
 	if err != nil {
 		return err

@@ -3,8 +3,8 @@ package httpapi
 import (
 	"github.com/gofiber/fiber/v3"
 	"github.com/gofiber/fiber/v3/middleware/compress"
-	"gorm.io/gorm"
 
+	"trimline/server/internal/audit"
 	"trimline/server/internal/changefeed"
 	"trimline/server/internal/filetransfer"
 	"trimline/server/internal/mutation"
@@ -12,8 +12,7 @@ import (
 
 // RecordServices holds what the handlers of synced records call.
 type RecordServices struct {
-	// DB takes the audit events of reads.
-	DB        *gorm.DB
+	ReadAudit *audit.GroupRecorder
 	Feed      *changefeed.Feed
 	Mutations *mutation.Service
 	Files     *filetransfer.Service

@@ -68,5 +68,5 @@ func (s *server) newRecordHandler(recordType changefeed.RecordType) fiber.Handle
 
 func (s *server) auditRead(c fiber.Ctx, event audit.Event) error {
 	event.Actor, event.At = getActor(c), s.Now()
-	return audit.Record(s.Records.DB.WithContext(c.Context()), event)
+	return s.Records.ReadAudit.Record(event)
 }
