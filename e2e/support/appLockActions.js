@@ -10,4 +10,5 @@ export async function enableAppLock(page) {
   await page.getByRole('switch', {name: 'App lock'}).click();
   await answerFaceId(page, 'Match');
   await expect(page.getByRole('switch', {name: 'App lock'})).toBeChecked();
+  await expect(page.getByRole('switch', {name: 'App lock'})).toBeEnabled();
 }

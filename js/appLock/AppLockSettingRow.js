@@ -1,5 +1,7 @@
+import {useMutation} from '@tanstack/react-query';
 import {useTranslation} from 'react-i18next';
-import {SwitchRow} from '../components';
+import {SwitchRow, useSnackbar} from '../components';
+import {useRuntime} from '../storage/RuntimeContext';
 import {useServices} from '../utilities/ServicesContext';
 import {useSystemSetting} from '../utilities/useSystemSetting';
 import {LOCK_TIMEOUT_MINUTES} from './lockRules';
@@ -9,6 +11,8 @@ import {useAppLockPreference} from './useAppLock';
 export function AppLockSettingRow() {
   const {t} = useTranslation('appLock');
   const {deviceAuthentication} = useServices();
+  const {flushState} = useRuntime();
+  const {showError} = useSnackbar();
   const [isEnabled, setIsEnabled] = useAppLockPreference();
   const [isAvailable = true] = useSystemSetting(deviceAuthentication.isAvailable);
 
@@ -16,8 +20,11 @@ export function AppLockSettingRow() {
     const promptMessage = t(shouldEnable ? 'prompts.enable' : 'prompts.disable');
     if (await deviceAuthentication.authenticate({promptMessage})) {
       setIsEnabled(shouldEnable);
+      // Preferences are normally written after a delay. This one must hold even if the app ends right now.
+      await flushState();
     }
   }
+  const change = useMutation({mutationFn: changeSetting, onError: showError});
 
   return (
     <SwitchRow
@@ -25,8 +32,8 @@ export function AppLockSettingRow() {
       title={t('setting.title')}
       subtitle={isAvailable ? t('setting.description', {minuteCount: LOCK_TIMEOUT_MINUTES}) : t('setting.unavailable')}
       value={isEnabled}
-      isDisabled={!isAvailable}
-      onChange={changeSetting}
+      isDisabled={!isAvailable || change.isPending}
+      onChange={change.mutate}
     />
   );
 }

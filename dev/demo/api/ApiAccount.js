@@ -2,8 +2,6 @@ const {randomUUID} = require('crypto');
 const axios = require('axios');
 const {DEMO_PASSWORD} = require('../demoLogins');
 
-const DEVICE_NAME = 'Front desk iPad';
-
 function createHttpClient(apiUrl, headers) {
   const http = axios.create({baseURL: apiUrl, headers, proxy: false});
   http.interceptors.response.use(undefined, (error) => {
@@ -34,7 +32,6 @@ class ApiAccount {
       email: email ?? `${displayName.split(' ')[0].toLowerCase()}.${randomUUID().slice(0, 8)}@example.com`,
       password,
       displayName,
-      deviceName: DEVICE_NAME,
     });
     return new ApiAccount(apiUrl, session, password);
   }
@@ -43,7 +40,6 @@ class ApiAccount {
     const {data: session} = await createHttpClient(apiUrl).post('/auth/login', {
       email,
       password,
-      deviceName: DEVICE_NAME,
     });
     return new ApiAccount(apiUrl, session, password);
   }

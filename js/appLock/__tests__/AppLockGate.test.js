@@ -20,7 +20,7 @@ function changeAppState(appState) {
 }
 
 function pressLockSwitch() {
-  return act(async () => fireEvent.press(screen.getByRole('switch', {name: 'App lock'})));
+  fireEvent.press(screen.getByRole('switch', {name: 'App lock'}));
 }
 
 /** renderScreen's providers include AppLockGate. Authentication fails after the set-up, so that a lock stays shown. */
@@ -28,14 +28,14 @@ async function renderApp({isLockEnabled, isAvailable = true}) {
   AppState.addEventListener.mockClear();
   let nowMs = new Date(TEST_NOW).getTime();
   const authenticate = jest.fn().mockResolvedValue(true);
-  await renderScreen(SettingsWithPatientName, {
+  const {runOperation} = await renderScreen(SettingsWithPatientName, {
     services: {
       clock: {now: () => new Date(nowMs)},
       deviceAuthentication: {isAvailable: async () => isAvailable, authenticate},
     },
   });
   if (isLockEnabled) {
-    await pressLockSwitch();
+    await runOperation(pressLockSwitch);
   }
   authenticate.mockResolvedValue(false);
 
@@ -44,7 +44,7 @@ async function renderApp({isLockEnabled, isAvailable = true}) {
     nowMs += minuteCount * MINUTE_MS;
     await changeAppState('active');
   }
-  return {authenticate, returnAfterMinutes};
+  return {authenticate, returnAfterMinutes, runOperation};
 }
 
 test('hides the screens after 5 minutes in the background', async () => {
@@ -92,10 +92,11 @@ test('covers the screens in the app switcher, also with the setting off', async 
 });
 
 test('keeps the setting on when authentication fails', async () => {
-  await renderApp({isLockEnabled: true});
+  const {authenticate, runOperation} = await renderApp({isLockEnabled: true});
 
-  await pressLockSwitch();
+  await runOperation(pressLockSwitch);
 
+  expect(authenticate).toHaveBeenLastCalledWith({promptMessage: 'Turn off app lock'});
   expect(screen.getByRole('switch', {name: 'App lock'})).toBeChecked();
 });
 
