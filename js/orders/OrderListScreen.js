@@ -86,8 +86,9 @@ export function OrderListScreen({headerAction}) {
   const {data: hasOrders} = useSqlQuery({...FIRST_ORDER_QUERY, select: (rows) => rows.length > 0});
   const isEmpty = hasOrders === false && !isFirstSync;
   const startOrder = () => navigation.navigate('PatientPicker', {nextRoute: 'OrderStart'});
+  const showLabCode = () => navigation.popTo('Home', {tab: 'settings'});
   const emptyStateProps = isLab
-    ? {message: t('list.labEmptyMessage')}
+    ? {message: t('list.labEmptyMessage'), actionLabel: t('list.showLabCode'), onAction: showLabCode}
     : {message: t('list.emptyMessage'), actionLabel: t('newOrder'), actionIcon: 'plus', onAction: startOrder};
 
   return (

@@ -1,10 +1,10 @@
 import {countCalendarDays, formatShortDate} from '../utilities/dates';
 import {countLateDays, isOrderOpen} from './orderRules';
 
-/** "Solid AFO · Right", or the device alone when it has no side. */
+/** "Solid AFO · Right", or the device alone when it has no side. The dot wraps with the side. */
 export function formatDeviceTitle({deviceName, side}, t) {
   const name = deviceName ?? t('orders:noDevice');
-  return side === 'na' ? name : `${name} · ${t(`common:side.${side}`)}`;
+  return side === 'na' ? name : `${name} ·\u00a0${t(`common:side.${side}`)}`;
 }
 
 export function formatOrderNumber(order, t) {

@@ -128,7 +128,7 @@ test('a missing lab is highlighted and blocks the submission', async () => {
 
   await pressElement(view, 'button', 'Submit');
 
-  expect(screen.getByText('Choose who makes the device to submit.')).toBeOnTheScreen();
+  expect(screen.getByText('Choose a lab before you submit.')).toBeOnTheScreen();
   expect(await listSubmissions(view)).toEqual([]);
 });
 
@@ -259,4 +259,10 @@ test('adds a device that the evaluation lacks before it opens the measurements',
     type: 'saveEvaluation',
     payload: {status: 'complete', catalogItemIds: [...catalogItemIds, view.catalogItem.id], measurements},
   });
+});
+
+test('says that no scan is linked when the shape comes from a scan', async () => {
+  await renderEditor({catalogItem: {options: [SHAPE_OPTION]}});
+
+  expect(screen.getByText(/No scan is linked/)).toBeOnTheScreen();
 });

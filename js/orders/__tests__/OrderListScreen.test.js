@@ -28,6 +28,14 @@ test('offers a lab no new order', async () => {
   expect(screen.queryByRole('button', {name: 'New order'})).toBeNull();
 });
 
+test('sends a lab without orders to its lab code', async () => {
+  const view = await renderScreen(OrderListScreen, {role: 'technician'});
+
+  await pressElement(view, 'button', 'Show lab code');
+
+  expect(view.getLastNavigation()).toEqual({name: 'Home', params: {tab: 'settings'}});
+});
+
 test('lists held, late and ready orders before the others', async () => {
   const records = createRecords(
     {number: 'NG-1', status: 'submitted'},

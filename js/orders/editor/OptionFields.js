@@ -18,12 +18,21 @@ function formatRange({min, max}, t) {
   return min === null ? t('editor.rangeMaximum', {max}) : t('editor.rangeMinimum', {min});
 }
 
-function OptionInput({option, label, field, error}) {
+function OptionInput({option, label, field, error, hasScan}) {
   const {t} = useTranslation('orders');
   const {value, onChange, ref} = field;
+  const isScanMissing = option.key === 'shapeFrom' && value === 'scan' && !hasScan;
   switch (option.type) {
     case 'choice':
-      return <Pills label={label} options={option.choices} value={value} onChange={onChange} />;
+      return (
+        <Pills
+          label={label}
+          hint={isScanMissing ? t('editor.noScanLinked') : undefined}
+          options={option.choices}
+          value={value}
+          onChange={onChange}
+        />
+      );
     case 'color':
       return <Swatches label={label} options={option.choices} value={value} onChange={onChange} />;
     case 'toggle':
@@ -51,7 +60,7 @@ function OptionInput({option, label, field, error}) {
   }
 }
 
-function OptionField({control, option, side}) {
+function OptionField({control, option, side, hasScan}) {
   const {t} = useTranslation('orders');
   const validate = (text) => option.type !== 'number' || (findNumberOptionError(option, text ?? '') ?? true);
   return (
@@ -65,6 +74,7 @@ function OptionField({control, option, side}) {
           label={formatSidedLabel({label: option.label, side}, t)}
           field={field}
           error={fieldState.error}
+          hasScan={hasScan}
         />
       )}
     />
@@ -87,7 +97,7 @@ function SplitOptionField({control, option}) {
 }
 
 /** Renders the catalog item's option definitions as form fields. */
-export function OptionFields({control, catalogItem, side, children}) {
+export function OptionFields({control, catalogItem, side, hasScan, children}) {
   const {t} = useTranslation('orders');
   if (catalogItem.options.length === 0) {
     return null;
@@ -100,7 +110,7 @@ export function OptionFields({control, catalogItem, side, children}) {
           isSplitBySide(option, side) ? (
             <SplitOptionField key={option.key} control={control} option={option} />
           ) : (
-            <OptionField key={option.key} control={control} option={option} />
+            <OptionField key={option.key} control={control} option={option} hasScan={hasScan} />
           ),
         )}
       </Card>

@@ -159,7 +159,12 @@ export function OrderForm({order, references}) {
           isMissing={missingField === 'fabricator'}
         />
         <ScanChoices editor={editor} />
-        <OptionFields key={`${catalogItem.id}:${side}`} control={form.control} catalogItem={catalogItem} side={side}>
+        <OptionFields
+          key={`${catalogItem.id}:${side}`}
+          control={form.control}
+          catalogItem={catalogItem}
+          side={side}
+          hasScan={editor.linkedScanIds.length > 0}>
           <PresetPills editor={editor} />
         </OptionFields>
         <FormTextField
