@@ -2,7 +2,7 @@ const REGION_ICONS = {
   foot: 'foot-print',
   lowerLeg: 'shoe-print',
   wholeLeg: 'walk',
-  knee: 'bone',
+  knee: 'hiking',
   hand: 'hand-back-right-outline',
   torso: 'human',
   head: 'baby-face-outline',
