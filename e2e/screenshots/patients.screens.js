@@ -44,3 +44,15 @@ test('patient form states and deletion', async ({practice, openDevice, captureSc
   await page.getByRole('button', {name: 'Recently deleted'}).click();
   await captureScreen(page, 'patients-recently-deleted');
 });
+
+test('patient deleted during an edit', async ({practice, openDevice, captureScreen}) => {
+  const {id: recordId, version, lastMutationId} = await practice.createPatient();
+  const page = await openDevice(practice.clinician);
+  await openTab(page, 'Patients');
+  await page.getByRole('button', {name: 'María Álvarez'}).click();
+  await pressButton(page, 'Edit');
+  await page.getByLabel('Notes').fill('Prefers morning visits, and brings her daughter.');
+  await practice.admin.pushMutation({type: 'deletePatient', recordId, version, baseMutationId: lastMutationId});
+  await page.getByRole('button', {name: 'Copy my changes'}).waitFor();
+  await captureScreen(page, 'patients-form-removed');
+});

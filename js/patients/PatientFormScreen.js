@@ -4,6 +4,7 @@ import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {Button, QueryState, Screen, ScrollBody, useDiscardGuard, useSnackbar} from '../components';
 import {useDatabase} from '../storage/queryHooks';
+import {RemovedFormState} from '../sync/RemovedFormState';
 import {useFormDraft} from '../sync/useFormDraft';
 import {useWrite} from '../sync/useWrite';
 import {useServices} from '../utilities/ServicesContext';
@@ -14,6 +15,17 @@ import {queryDuplicatePatients, usePatient} from './patientQueries';
 import {EMPTY_PATIENT_VALUES, createPatientSchema, toPatientFormValues} from './patientSchema';
 
 const IDENTITY_FIELDS = ['firstName', 'lastName', 'dob', 'mrn'];
+const TEXT_FIELDS = [
+  'firstName',
+  'lastName',
+  'mrn',
+  'phone',
+  'email',
+  'address',
+  'payer',
+  'materialAllergies',
+  'notes',
+];
 
 function PatientForm({navigation, patient, nextRoute = 'PatientDetail'}) {
   const {t} = useTranslation('patients');
@@ -97,7 +109,16 @@ export function PatientFormScreen({navigation, route}) {
   if (patientId && !query.data) {
     return (
       <Screen title={t('form.editTitle')} leading="close">
-        <QueryState query={query} />
+        <QueryState
+          query={query}
+          removed={
+            <RemovedFormState
+              title={t('detail.removedTitle')}
+              draftKey={`patient:${patientId}`}
+              textFields={TEXT_FIELDS}
+            />
+          }
+        />
       </Screen>
     );
   }

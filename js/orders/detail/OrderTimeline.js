@@ -5,6 +5,7 @@ import {PendingMark} from '../../sync/PendingMark';
 import {formatTimeOrDate} from '../../utilities/dates';
 import {useServices} from '../../utilities/ServicesContext';
 import {getDisplayNameInitials} from '../../utilities/text';
+import {formatHoldReason} from '../orderText';
 import {CommentComposer} from './CommentComposer';
 
 const MARKER_SIZE = 32;
@@ -55,7 +56,7 @@ function EventEntry({event}) {
       marker={<IconTile {...appearance} size={MARKER_SIZE} style={styles.roundMarker} />}
       title={t([`timeline.actions.${event.action}`, `timeline.statuses.${event.toStatus}`])}
       byline={formatAuthor(event.actorName, event.actorClinicKind, t)}
-      body={event.note}
+      body={formatHoldReason({problem: event.problem, holdReason: event.note}, t)}
     />
   );
 }

@@ -2,6 +2,7 @@ import {useMutation} from '@tanstack/react-query';
 import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ErrorState, ListSkeleton, QueryState, RecordRemoved} from '../../components';
+import {RemovedFormState} from '../../sync/RemovedFormState';
 import {useSyncStatus} from '../../sync/syncHooks';
 import {resolveOrderReferences, useOrder, useOrderReferences} from '../orderQueries';
 import {EditorFrame} from './EditorFrame';
@@ -59,7 +60,16 @@ export function OrderEditorScreen({navigation, route}) {
   if (!query.data) {
     return (
       <EditorFrame>
-        <QueryState query={query} removed={<RecordRemoved title={t('editor.removedTitle')} />} />
+        <QueryState
+          query={query}
+          removed={
+            <RemovedFormState
+              title={t('editor.removedTitle')}
+              draftKey={`order:${orderId}`}
+              textFields={['labInstructions']}
+            />
+          }
+        />
       </EditorFrame>
     );
   }

@@ -45,9 +45,11 @@ export function OrderForm({order, references}) {
   const {form, catalogItem, side, isDirty} = editor;
   const {allowLeave} = useDiscardGuard(isDirty, {onDiscard: editor.draft.discard});
   const {scans} = useScansById(editor.linkedScanIds);
-  const {data: attachments = []} = useOrderAttachments(order.id);
+  const {data: attachments = [], isSuccess: areAttachmentsLoaded} = useOrderAttachments(order.id);
   const isAttachmentPending = attachments.some(({uploadState}) => uploadState !== 'done');
-  const isScanPending = scans.some(({upload}) => upload.state !== 'done');
+  const isScanPending = editor.evaluationScans.some(
+    ({id, uploadState}) => editor.linkedScanIds.includes(id) && uploadState !== 'done',
+  );
 
   function closeEditor() {
     allowLeave();
@@ -120,7 +122,7 @@ export function OrderForm({order, references}) {
           />
           <Button
             label={t('editor.submit')}
-            isDisabled={isSubmitting || isLocked || isScanPending || isAttachmentPending}
+            isDisabled={isSubmitting || isLocked || isScanPending || isAttachmentPending || !areAttachmentsLoaded}
             onPress={submitWith(submitOrder)}
           />
         </>

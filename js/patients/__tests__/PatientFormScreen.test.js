@@ -69,3 +69,14 @@ test('sends the version that the form showed, not a newer pulled one', async () 
 
   expect(await view.getOutbox()).toMatchObject([{version: 3, baseMutationId: patient.lastMutationId}]);
 });
+
+test('shows the unsaved text when a colleague deletes the patient', async () => {
+  const patient = createTestPatient();
+  const view = await renderScreen(PatientFormScreen, {records: [patient], params: {patientId: patient.id}});
+  await enterText(view, 'Notes', 'Prefers mornings');
+
+  await view.receiveRecords([createTestPatient({id: patient.id, version: 2, deletedAt: '2027-01-11T14:00:00.000Z'})]);
+
+  expect(screen.getByText('Prefers mornings')).toBeOnTheScreen();
+  expect(screen.getByRole('button', {name: 'Copy my changes'})).toBeOnTheScreen();
+});
