@@ -2,7 +2,7 @@ export const TEST_NOW = new Date('2027-01-11T15:00:00.000Z');
 export const TEST_CLINIC_ID = 'c0000000-0000-4000-8000-000000000001';
 export const TEST_LAB_ID = 'c0000000-0000-4000-8000-000000000002';
 export const TEST_MEMBER_ID = 'a0000000-0000-4000-8000-000000000001';
-export const TEST_USER_ID = 'b0000000-0000-4000-8000-000000000001';
+const TEST_USER_ID = 'b0000000-0000-4000-8000-000000000001';
 
 const TEST_INSTANT = '2027-01-08T15:00:00.000Z';
 const typesByRecord = new WeakMap();
@@ -205,16 +205,6 @@ export const createTestComment = defineBuilder('comment', () => ({
   authorClinicKind: 'practice',
   body: 'Please pad the navicular.',
   at: TEST_INSTANT,
-}));
-
-export const createTestAttachment = defineBuilder('attachment', () => ({
-  orderId: createTestId(),
-  name: 'Prescription.pdf',
-  mime: 'application/pdf',
-  byteCount: 48_000,
-  sha256: '0'.repeat(64),
-  uploadState: 'done',
-  createdAt: TEST_INSTANT,
 }));
 
 export const createTestDelivery = defineBuilder('delivery', () => ({

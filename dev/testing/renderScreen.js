@@ -12,6 +12,10 @@ import {TEST_NOW, createTestAccount, createTestClinic, createTestMember, toFeedC
 const Stack = createStackNavigator();
 const SCREEN_OPTIONS = {headerShown: false, animation: 'none'};
 
+async function failTransfer({url}) {
+  throw new Error(`no server for ${url} in a screen test`);
+}
+
 function storeRecords(runtime, records) {
   const page = {changes: records.map(toFeedChange), cursor: 'test', hasMore: false, isReset: false};
   return runtime.database.transaction((transaction) => applyFeedPage(transaction, page));
@@ -46,8 +50,10 @@ async function waitForQueries(queryClient) {
 export async function renderScreen(Screen, options = {}) {
   const {params, props, records = [], role, clinicKind, routes = {}, isOnline = true, now = TEST_NOW} = options;
   const {session = {account: createTestAccount({role, clinicKind})}} = options;
+  const testServices = createTestServices({apiBaseUrl: ''});
+  Object.assign(testServices.files, {uploadFile: failTransfer, downloadFile: failTransfer});
   const services = {
-    ...createTestServices({apiBaseUrl: 'http://127.0.0.1'}),
+    ...testServices,
     clock: {now: () => new Date(now)},
     ...options.services,
   };

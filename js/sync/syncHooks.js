@@ -1,4 +1,4 @@
-import {useEffect, useEffectEvent, useState} from 'react';
+import {useEffect, useEffectEvent} from 'react';
 import {shallowEqual, useSelector} from 'react-redux';
 import {useSqlQuery} from '../storage/queryHooks';
 import {useRuntime} from '../storage/RuntimeContext';
@@ -22,35 +22,6 @@ export function useSyncStatus() {
 /** Returns a function that runs one sync cycle and never rejects. */
 export function useSyncNow() {
   return useRuntime().syncEngine.syncNow;
-}
-
-/** Returns the state and the callback for a RefreshControl. */
-export function useSyncRefresh() {
-  const syncNow = useSyncNow();
-  const [isRefreshing, setIsRefreshing] = useState(false);
-
-  async function refresh() {
-    setIsRefreshing(true);
-    await syncNow();
-    setIsRefreshing(false);
-  }
-
-  return {isRefreshing, refresh};
-}
-
-export function useServerEvent(eventName, listener) {
-  const {eventStream} = useRuntime();
-  const handleEvent = useEffectEvent(listener);
-  useEffect(() => eventStream.subscribe(eventName, (event) => handleEvent(event)), [eventStream, eventName]);
-}
-
-/** Calls listener with the current copy of a record, or null, when the user reloads it after a rejection. */
-export function useReloadListener(recordId, listener) {
-  useReloadEvent((event) => {
-    if (event.recordId === recordId) {
-      listener(event.record);
-    }
-  });
 }
 
 /** Calls listener with {recordId, record} for each record that the user reloads after a rejection. */
