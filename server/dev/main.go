@@ -19,6 +19,9 @@ import (
 	"trimline/server/internal/app"
 )
 
+// databasePoolSize equals the default of `trimline serve`, so that benchmarks measure the same pool.
+const databasePoolSize = 16
+
 func main() {
 	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
 	err := run(ctx)
@@ -44,6 +47,7 @@ func run(ctx context.Context) error {
 	}
 
 	settings := local.NewConfig(databaseURL, fileDirectory)
+	settings.DatabasePoolSize = databasePoolSize
 	settings.APIAddress = "127.0.0.1:" + cmp.Or(os.Getenv("API_PORT"), "8080")
 	settings.MetricsAddress = "127.0.0.1:" + cmp.Or(os.Getenv("METRICS_PORT"), "0")
 	mailer := &fake.Mailer{}

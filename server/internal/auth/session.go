@@ -61,7 +61,10 @@ func (s *Service) GetActor(ctx context.Context, sessionID uuid.UUID) (model.Acto
 	result := s.DB.WithContext(ctx).Raw(`
 		SELECT sessions.id AS session_id, users.id AS user_id, users.display_name AS name,
 			members.id AS member_id, members.state AS member_state, members.role,
-			clinics.id AS clinic_id, clinics.kind AS clinic_kind
+			clinics.id AS clinic_id, clinics.kind AS clinic_kind, members.last_sync_at,
+			EXISTS (
+				SELECT FROM notifications WHERE member_id = members.id AND created_at > members.last_sync_at
+			) AS is_notified_since_sync
 		FROM sessions
 		JOIN users ON users.id = sessions.user_id
 		LEFT JOIN members own_member ON own_member.user_id = users.id

@@ -231,13 +231,10 @@ func toActor(member model.Member) model.Actor {
 // The first pull after a notification is always stored, because it shows that the device was reachable.
 func (s *Service) RecordSync(ctx context.Context, actor model.Actor) error {
 	now := s.Now()
-	err := s.DB.WithContext(ctx).Model(&model.Member{}).
-		Where("id = ?", actor.MemberID).
-		Where(`(last_sync_at IS NULL OR last_sync_at < ? OR EXISTS (
-			SELECT FROM notifications WHERE member_id = members.id AND created_at > members.last_sync_at))`,
-			now.Add(-lastSyncResolution)).
-		Update("last_sync_at", now).Error
-	if err != nil {
+	if actor.LastSyncAt != nil && now.Sub(*actor.LastSyncAt) < lastSyncResolution && !actor.IsNotifiedSinceSync {
+		return nil
+	}
+	if err := s.DB.WithContext(ctx).Model(&model.Member{ID: actor.MemberID}).Update("last_sync_at", now).Error; err != nil {
 		return fmt.Errorf("record sync time of member %s: %w", actor.MemberID, err)
 	}
 	return nil

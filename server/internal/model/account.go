@@ -47,6 +47,9 @@ type Actor struct {
 	Role           Role
 	ClinicID       uuid.UUID
 	ClinicKind     ClinicKind
+	LastSyncAt     *time.Time
+	// IsNotifiedSinceSync reports a notification that is newer than LastSyncAt.
+	IsNotifiedSinceSync bool
 }
 
 // RequireActiveMember returns a coded error unless the actor is an approved member.
