@@ -45,6 +45,15 @@ export function resolveOptionValues(catalogItem, orderSide, storedValues = {}) {
   );
 }
 
+/** Returns the options whose stored value a catalog edit made invalid, so that resolveOptionValues replaces it. */
+export function findReplacedOptions(catalogItem, storedValues) {
+  return catalogItem.options.filter((option) => {
+    const storedValue = storedValues[option.key];
+    const sideValues = isPlainObject(storedValue) ? Object.values(storedValue) : [storedValue];
+    return sideValues.some((value) => value !== undefined && !isValidOptionValue(option, value));
+  });
+}
+
 /** Returns the text of one value, as the server writes it in an order's snapshot; "" when the value is unset. */
 export function formatOptionValue(option, value) {
   if (value === null) {

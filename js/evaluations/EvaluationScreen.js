@@ -1,10 +1,11 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useSelector} from 'react-redux';
 
 import {useCatalogItems} from '../catalog/catalogQueries';
 import {ErrorState, ListSkeleton, RecordRemoved, Screen} from '../components';
 import {useRecord} from '../storage/queryHooks';
-import {findDevices, getResumeStep} from './evaluationForm';
+import {findDevices, findUnsavedStep, getDraftKey, getResumeStep} from './evaluationForm';
 import {useEvaluation} from './evaluationQueries';
 import {EvaluationStepper} from './EvaluationStepper';
 import {EvaluationSummary} from './summary/EvaluationSummary';
@@ -46,6 +47,11 @@ export function EvaluationScreen({navigation, route}) {
   const patientQuery = useRecord('patient', patientId ?? evaluationQuery.data?.patientId);
   const orderQuery = useRecord('order', orderId);
   const catalogQuery = useCatalogItems();
+  // After a restart, the summary would show the saved values and hide the edit that the form draft holds.
+  const unsavedStep = useSelector(({drafts}) => {
+    const formDraft = drafts[getDraftKey(evaluationId, patientId)];
+    return formDraft && findUnsavedStep(formDraft);
+  });
 
   const queries = [evaluationQuery, patientQuery, orderQuery, catalogQuery];
   const failedQuery = queries.find((query) => query.isError);
@@ -65,7 +71,7 @@ export function EvaluationScreen({navigation, route}) {
   return (
     <EvaluationFlow
       key={evaluationId}
-      initialStep={getInitialStep(evaluation, catalogQuery.data, step)}
+      initialStep={getInitialStep(evaluation, catalogQuery.data, step ?? unsavedStep)}
       onCreated={(createdId, nextStep) => navigation.setParams({evaluationId: createdId, step: nextStep})}
       patient={patient}
       evaluation={evaluation}

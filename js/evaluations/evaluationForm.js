@@ -10,6 +10,14 @@ import {findMeasurement, findMeasurementProblems} from './measurements/measureme
 export const STEPS = ['patient', 'diagnosis', 'measurements', 'scan', 'notes'];
 export const MAX_WEIGHT_KG = 700;
 
+const FIELD_NAMES_BY_STEP = {
+  patient: ['weightText', 'activityLevel'],
+  diagnosis: ['diagnoses', 'side', 'catalogItemIds', 'level'],
+  measurements: ['entries'],
+  scan: [],
+  notes: ['notes'],
+};
+
 const BLANK_EVALUATION = {
   status: 'draft',
   side: null,
@@ -61,6 +69,16 @@ export function toFormValues(evaluation) {
     notes,
     entries: measurements.map(toEntry),
   };
+}
+
+export function getDraftKey(evaluationId, patientId) {
+  return evaluationId ? `evaluation:${evaluationId}` : `evaluation:new:${patientId}`;
+}
+
+/** Returns the first step on which a stored form draft differs from its base, or undefined. */
+export function findUnsavedStep({values, base}) {
+  const savedValues = toFormValues(base);
+  return STEPS.find((step) => FIELD_NAMES_BY_STEP[step].some((name) => !isEqual(values[name], savedValues[name])));
 }
 
 function parseWeight(weightText) {

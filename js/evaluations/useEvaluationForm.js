@@ -4,14 +4,21 @@ import {useForm, useWatch} from 'react-hook-form';
 
 import {useFormDraft} from '../sync/useFormDraft';
 import {useWrite} from '../sync/useWrite';
-import {differsFromBase, findDevices, findStepErrors, toEvaluationFields, toFormValues} from './evaluationForm';
+import {
+  differsFromBase,
+  findDevices,
+  findStepErrors,
+  getDraftKey,
+  toEvaluationFields,
+  toFormValues,
+} from './evaluationForm';
 
 /** Holds an evaluation's form values and saves them. `evaluation` is null until the first save. */
 export function useEvaluationForm({patientId, evaluation, catalogItems}) {
   const write = useWrite();
   const form = useForm({defaultValues: toFormValues(evaluation)});
   const draft = useFormDraft({
-    key: evaluation ? `evaluation:${evaluation.id}` : `evaluation:new:${patientId}`,
+    key: getDraftKey(evaluation?.id, patientId),
     form,
     record: evaluation,
     toValues: toFormValues,

@@ -1,6 +1,6 @@
 import starterCatalog from '../../../server/internal/catalog/starter_catalog.json';
 import {listOrderSides} from '../bodyRegions';
-import {describeOptions, isValidOptionValue, resolveOptionValues} from '../deviceOptions';
+import {describeOptions, findReplacedOptions, isValidOptionValue, resolveOptionValues} from '../deviceOptions';
 import {toCatalogItemPayload, toDeviceValues, toOptionDefinition, toOptionValues} from '../editor/catalogFormValues';
 import {createDeviceSchema, createOptionSchema} from '../editor/catalogSchemas';
 
@@ -24,6 +24,22 @@ describe('resolveOptionValues', () => {
 
   test('drops a removed option', () => {
     expect(resolveOptionValues(solidAfo, 'right', {buckle: true})).not.toHaveProperty('buckle');
+  });
+});
+
+describe('findReplacedOptions', () => {
+  test('returns an option whose choice was removed', () => {
+    expect(findReplacedOptions(solidAfo, {material: 'leather'})).toMatchObject([{key: 'material'}]);
+  });
+
+  test('returns a per-side option with one value out of bounds', () => {
+    const storedValues = {ankleAlignment: {left: 0, right: 900}};
+
+    expect(findReplacedOptions(solidAfo, storedValues)).toMatchObject([{key: 'ankleAlignment'}]);
+  });
+
+  test('ignores valid and missing values', () => {
+    expect(findReplacedOptions(solidAfo, {material: 'polypropylene'})).toEqual([]);
   });
 });
 

@@ -2,6 +2,8 @@ import {act, fireEvent, screen, userEvent, waitFor} from '@testing-library/react
 import {createTestId} from '../../../dev/testing/fixtures';
 import {renderScreen} from '../../../dev/testing/renderScreen';
 import {enterText, pressElement} from '../../../dev/testing/userActions';
+import {setDraft} from '../../sync/draftsSlice';
+import {getDraftKey, toFormValues} from '../evaluationForm';
 import {EvaluationScreen} from '../EvaluationScreen';
 import {PatientEvaluationSection} from '../PatientEvaluationSection';
 import {
@@ -174,6 +176,29 @@ describe('complete evaluation', () => {
     await userEvent.press(await screen.findByText('TLSO'));
 
     expect(view.getLastNavigation().params.catalogItemId).toBe(torsoDevice.id);
+  });
+
+  test('counts the unusual values in the device row', async () => {
+    const [calf, foot] = createEvaluation().measurements;
+
+    await renderEvaluation(createEvaluation({measurements: [{...calf, value: 33.5}, foot]}));
+
+    expect(screen.getByText('2 of 2 measurements · 1 unusual')).toBeOnTheScreen();
+  });
+
+  test('reopens on the step whose edit was unsaved at a restart', async () => {
+    const base = createEvaluation();
+    const view = await renderScreen(PatientEvaluationSection, {
+      props: {patientId: patient.id},
+      records: [patient, device, base],
+      routes: {Evaluation: EvaluationScreen},
+    });
+    const values = {...toFormValues(base), notes: 'Redness at the navicular.'};
+    await view.runOperation(() => view.runtime.store.dispatch(setDraft({key: getDraftKey(base.id), values, base})));
+
+    await pressElement(view, 'button', /M21.371 Foot drop/);
+
+    expect(await screen.findByLabelText('Notes')).toHaveDisplayValue('Redness at the navicular.');
   });
 
   test('stays complete when reopened and edited', async () => {

@@ -2,7 +2,7 @@ import {createTestCatalogItem, createTestEvaluation} from '../../../dev/testing/
 import {computeCranialIndexes} from '../measurements/cranialIndexes';
 import {getEntryText, parseEntry, suggestUnit, toMeasurements} from '../measurements/measurementEntries';
 import {createMeasurementGroups} from '../measurements/measurementGroups';
-import {describeMeasurements, findMeasurementProblems} from '../measurements/measurementRules';
+import {describeMeasurements, findMeasurementProblems, findUnusualMeasurements} from '../measurements/measurementRules';
 import {listPreviousMeasurements} from '../measurements/previousMeasurements';
 
 const [CALF, FOOT] = createTestCatalogItem().measurementTemplate;
@@ -112,4 +112,20 @@ test('computes the cephalic index and the asymmetry index', () => {
   const valuesMm = {headWidth: 126, headLength: 140, leftDiagonal: 126, rightDiagonal: 140};
 
   expect(computeCranialIndexes((key) => valuesMm[key])).toEqual({cephalicIndex: 90, asymmetryIndex: 10});
+});
+
+describe('findUnusualMeasurements', () => {
+  test('returns only the side whose value is outside the usual range', () => {
+    const measurements = [createCalfMeasurement({side: 'left', value: 33.5}), createCalfMeasurement()];
+
+    expect(findUnusualMeasurements(calfDevice, 'bilateral', measurements)).toEqual([
+      {definition: CALF, side: 'left', valueMm: 33.5, source: 'manual'},
+    ]);
+  });
+
+  test('converts centimeters before comparing', () => {
+    const measurements = [createCalfMeasurement({value: 33.5, unit: 'cm'})];
+
+    expect(findUnusualMeasurements(calfDevice, 'right', measurements)).toEqual([]);
+  });
 });

@@ -1,6 +1,6 @@
 import {fromMillimeters, isValidMeasurement, toMillimeters} from '../../catalog/measurementUnits';
 import {parseDecimal} from '../../utilities/numbers';
-import {findMeasurement} from './measurementRules';
+import {findMeasurement, isUsualValue} from './measurementRules';
 
 /**
  * A measurement while it is edited. It has the typed text in place of the value.
@@ -43,10 +43,6 @@ export function getEntryText(entry, displayUnit) {
     return entry.text;
   }
   return String(fromMillimeters(toMillimeters(value, entry.unit), displayUnit));
-}
-
-export function isUsualValue({minMm, maxMm}, valueMm) {
-  return valueMm >= minMm && valueMm <= maxMm;
 }
 
 /** Returns the other unit when the typed number is unusual in the entry's unit and usual in that one, or else null. */

@@ -1,5 +1,6 @@
 import {formatMeasurement, fromMillimeters, MAX_MEASUREMENT_MM} from '../../catalog/measurementUnits';
-import {isUsualValue, parseEntry} from './measurementEntries';
+import {parseEntry} from './measurementEntries';
+import {isUsualValue} from './measurementRules';
 
 /**
  * Returns the most important thing to say about one measurement input, or null.

@@ -4,7 +4,11 @@ import {useTranslation} from 'react-i18next';
 import {getBodyRegionIcon, hasSides} from '../../catalog/bodyRegions';
 import {CardList, ListRow, StatusChip} from '../../components';
 import {useEvaluationOrders} from '../evaluationQueries';
-import {countRequiredMeasurements, findMeasurementProblems} from '../measurements/measurementRules';
+import {
+  countRequiredMeasurements,
+  findMeasurementProblems,
+  findUnusualMeasurements,
+} from '../measurements/measurementRules';
 
 /** Lists an evaluation's devices with the state of their measurements, each followed by its orders. */
 export function DeviceList({evaluation: {id, side, measurements}, devices}) {
@@ -15,14 +19,19 @@ export function DeviceList({evaluation: {id, side, measurements}, devices}) {
   function renderDevice(device) {
     const requiredCount = countRequiredMeasurements(device, side);
     const missingCount = findMeasurementProblems(device, side, measurements).length;
-    const progress = t('summary.measurementCount', {count: requiredCount, recordedCount: requiredCount - missingCount});
+    const unusualCount = findUnusualMeasurements(device, side, measurements).length;
+    const countText = t('summary.measurementCount', {
+      count: requiredCount,
+      recordedCount: requiredCount - missingCount,
+    });
+    const progress = unusualCount > 0 ? t('summary.withUnusualCount', {countText, unusualCount}) : countText;
     return (
       <ListRow
         key={device.id}
         title={hasSides(device.bodyRegion) ? `${device.name} · ${t(`common:side.${side}`)}` : device.name}
         subtitle={device.archivedAt ? t('summary.archivedDevice') : progress}
         icon={getBodyRegionIcon(device.bodyRegion)}
-        tone={missingCount > 0 ? 'warning' : 'primary'}
+        tone={missingCount + unusualCount > 0 ? 'warning' : 'primary'}
       />
     );
   }

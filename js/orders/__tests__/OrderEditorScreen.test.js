@@ -154,6 +154,46 @@ test('a reorder is submitted once its old measurements are confirmed', async () 
   expect(await view.getOutbox()).toMatchObject([{payload: {areMeasurementsConfirmed: true}}, {type: 'submitOrder'}]);
 });
 
+describe('an unusual measurement', () => {
+  function renderUnusualCalfEditor() {
+    const [calf, foot] = createTestEvaluation().measurements;
+    return renderEditor({evaluation: {measurements: [{...calf, value: 33.5}, foot]}});
+  }
+
+  test('is named before the submission', async () => {
+    const view = await renderUnusualCalfEditor();
+
+    await pressElement(view, 'button', 'Submit');
+
+    expect(screen.getByText('Calf circumference: 33.5 mm (usually 150–600)')).toBeOnTheScreen();
+    expect(await listSubmissions(view)).toEqual([]);
+  });
+
+  test('is submitted once confirmed', async () => {
+    const view = await renderUnusualCalfEditor();
+
+    await pressElement(view, 'button', 'Submit');
+    await pressElement(view, 'button', 'Submit as measured');
+
+    expect(await listSubmissions(view)).toHaveLength(1);
+  });
+
+  test('can be corrected in the evaluation', async () => {
+    const view = await renderUnusualCalfEditor();
+
+    await pressElement(view, 'button', 'Submit');
+    await pressElement(view, 'button', 'Edit measurements');
+
+    expect(view.getLastNavigation()).toMatchObject({name: 'Evaluation', params: {step: 'measurements'}});
+  });
+});
+
+test('warns when the catalog no longer has the chosen option value', async () => {
+  await renderEditor({order: {options: {material: 'leather'}}});
+
+  expect(screen.getByText(/no longer offers what was chosen for: Material/)).toBeOnTheScreen();
+});
+
 test('refuses an attachment above 25 MB', async () => {
   const view = await renderEditor();
   const path = await view.services.files.writeTemporaryFile('gait.pdf', '%PDF');

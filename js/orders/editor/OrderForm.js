@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import fieldLimits from '../../api/generated/fieldLimits.json';
+import {findReplacedOptions} from '../../catalog/deviceOptions';
 import {
   Banner,
   Button,
@@ -50,6 +51,7 @@ export function OrderForm({order, references}) {
   const isScanPending = editor.evaluationScans.some(
     ({id, uploadState}) => editor.linkedScanIds.includes(id) && uploadState !== 'done',
   );
+  const replacedOptions = catalogItem.id === order.catalogItemId ? findReplacedOptions(catalogItem, order.options) : [];
 
   function closeEditor() {
     allowLeave();
@@ -149,6 +151,12 @@ export function OrderForm({order, references}) {
       <SyncBanner />
       <ScrollBody ref={scrollRef}>
         <SourceOrderBanner order={order} />
+        {replacedOptions.length > 0 && (
+          <Banner
+            tone="warning"
+            message={t('editor.replacedOptions', {labels: replacedOptions.map(({label}) => label).join(', ')})}
+          />
+        )}
         <DeviceCard
           editor={editor}
           references={references}

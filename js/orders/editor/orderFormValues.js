@@ -128,7 +128,6 @@ export function createLinkedOrderPayload({sourceOrder, catalogItem, remakeReason
   return {
     ...pickOrderPayload(sourceOrder),
     ...UNLINKED_FIELDS,
-    options: resolveOptionValues(catalogItem, sourceOrder.side, sourceOrder.options),
     scanIds: union(sourceOrder.additionalScanIds, sourceOrder.scanIds),
     dueDate: suggestDueDate(catalogItem.leadTimeDays, now),
     isRush: false,

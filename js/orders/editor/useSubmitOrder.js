@@ -1,12 +1,14 @@
 import {useTranslation} from 'react-i18next';
 import {useSession} from '../../account/session/sessionHooks';
 import {listOrderSides} from '../../catalog/bodyRegions';
+import {formatMeasurement} from '../../catalog/measurementUnits';
 import {useDialogs} from '../../components';
-import {findMeasurementProblems} from '../../evaluations/measurements/measurementRules';
+import {findMeasurementProblems, findUnusualMeasurements} from '../../evaluations/measurements/measurementRules';
 import {useWrite} from '../../sync/useWrite';
 import {useServices} from '../../utilities/ServicesContext';
 import {computeMeasurementAgeDays, needsMeasurementConfirmation} from '../orderRules';
 import {createOrderSnapshot} from '../orderSnapshot';
+import {formatSidedLabel} from '../orderText';
 
 /**
  * Returns the function behind Submit. When a requirement is missing it takes the user to that field: through
@@ -26,6 +28,25 @@ export function useSubmitOrder({order, editor, onFieldMissing, onEvaluationIncom
       title: t('editor.oldMeasurements.title', {count: computeMeasurementAgeDays(evaluation, clock.now())}),
       message: t('editor.oldMeasurements.message'),
       confirmLabel: t('editor.oldMeasurements.confirm'),
+    });
+  }
+
+  function confirmUnusualValues(unusualMeasurements) {
+    const lines = unusualMeasurements.map(({definition, side: measuredSide, valueMm}) =>
+      t('editor.unusualValues.line', {
+        label:
+          side === 'bilateral' ? formatSidedLabel({label: definition.label, side: measuredSide}, t) : definition.label,
+        value: formatMeasurement(valueMm),
+        min: definition.minMm,
+        max: definition.maxMm,
+      }),
+    );
+    return confirm({
+      icon: 'tape-measure',
+      title: t('editor.unusualValues.title', {count: lines.length}),
+      message: lines.join('\n'),
+      confirmLabel: t('editor.unusualValues.confirm'),
+      cancelLabel: t('editor.editMeasurements'),
     });
   }
 
@@ -57,6 +78,11 @@ export function useSubmitOrder({order, editor, onFieldMissing, onEvaluationIncom
     }
     if (!fabricator?.isAvailable) {
       onFieldMissing('fabricator');
+      return;
+    }
+    const unusualMeasurements = findUnusualMeasurements(catalogItem, side, evaluation.measurements);
+    if (unusualMeasurements.length > 0 && !(await confirmUnusualValues(unusualMeasurements))) {
+      await onEvaluationIncomplete();
       return;
     }
     const needsConfirmation = needsMeasurementConfirmation(order, evaluation, clock.now());
