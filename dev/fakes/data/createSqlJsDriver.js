@@ -1,3 +1,5 @@
+import {runTransaction} from './runTransaction';
+
 const FILE_KEY = 'database';
 // The file is in memory already, so a journal file would only copy pages. The cache has the phone's size.
 const PRAGMAS = 'PRAGMA journal_mode = MEMORY; PRAGMA cache_size = -16384';
@@ -24,14 +26,7 @@ function createConnection(sqlite, saveFile) {
   }
 
   async function transaction(work) {
-    await execute('BEGIN');
-    try {
-      await work(execute);
-    } catch (error) {
-      await execute('ROLLBACK');
-      throw error;
-    }
-    await execute('COMMIT');
+    await runTransaction(execute, work);
     if (saveFile) {
       statementsBySql.clear();
       await saveFile(sqlite.export());

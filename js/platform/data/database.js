@@ -1,5 +1,6 @@
 import {ANDROID_DATABASE_PATH, IOS_LIBRARY_PATH, isSQLCipher, open} from '@op-engineering/op-sqlite';
 import {Platform} from 'react-native';
+import {CONNECTION_PRAGMAS} from './connectionPragmas';
 import {createProtectedDirectory, removePath} from './directories';
 
 // A directory of its own, so that one flag excludes the database and its journal files from backups.
@@ -14,10 +15,9 @@ export const database = {
     }
     await createProtectedDirectory(DIRECTORY);
     const connection = open({name: 'trimline.db', location: DIRECTORY, encryptionKey});
-    await connection.execute('PRAGMA journal_mode = WAL');
-    await connection.execute('PRAGMA synchronous = FULL');
-    // 16 MB holds the search indexes of 50,000 orders, which SQLCipher would otherwise decrypt for each search.
-    await connection.execute('PRAGMA cache_size = -16384');
+    for (const pragma of CONNECTION_PRAGMAS) {
+      await connection.execute(pragma);
+    }
 
     return {
       execute: async (sql, params) => (await connection.execute(sql, params)).rows,
