@@ -43,6 +43,7 @@ export {useDialogs} from './overlays/DialogProvider';
 export {OverflowMenu} from './overlays/OverflowMenu';
 export {SelectSheet} from './overlays/SelectSheet';
 export {useSnackbar} from './overlays/SnackbarProvider';
+export {useConfirmedClose} from './overlays/useConfirmedClose';
 export {useDiscardGuard} from './overlays/useDiscardGuard';
 export {EmptyState} from './states/EmptyState';
 export {ErrorBanner} from './states/ErrorBanner';

@@ -1,20 +1,13 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 
-import {BottomSheet, Button, Row, useDialogs} from '../../components';
-import {getDiscardDialogOptions} from '../../components/overlays/discardDialog';
+import {BottomSheet, Button, Row, useConfirmedClose} from '../../components';
 
 /** The frame of the sheet that edits one measurement, option or billing code. It asks before dropping edits. */
 export function EntrySheet({title, form, onSave, onRemove, onClose, children}) {
   const {t} = useTranslation('common');
-  const {confirm} = useDialogs();
   const {isDirty} = form.formState;
-
-  async function closeSheet() {
-    if (!isDirty || (await confirm(getDiscardDialogOptions(t)))) {
-      onClose();
-    }
-  }
+  const closeSheet = useConfirmedClose(isDirty, onClose);
 
   return (
     <BottomSheet
