@@ -472,6 +472,7 @@ components:
           actorName,
           actorClinicKind,
           note,
+          problem,
           at,
         ]
       properties:
@@ -486,6 +487,7 @@ components:
         actorName: {type: string}
         actorClinicKind: {type: string, enum: [practice, lab]}
         note: {type: string}
+        problem: {type: string, nullable: true, enum: [rescanNeeded, measurementUnclear, materialUnavailable, null]}
         at: {type: string, format: date-time}
 
     Comment:

@@ -218,6 +218,7 @@ CREATE TABLE order_events (
   actor_name text NOT NULL,
   actor_clinic_kind text NOT NULL,
   note text NOT NULL,
+  problem text,
   at timestamptz NOT NULL,
   FOREIGN KEY (order_id, clinic_id) REFERENCES orders (id, clinic_id) DEFERRABLE INITIALLY DEFERRED
 );

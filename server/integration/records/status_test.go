@@ -74,6 +74,18 @@ func TestHoldStoresItsProblemAndThePriorStatus(t *testing.T) {
 		object{"status": "on_hold", "holdReason": "Heel is missing", "problem": "rescanNeeded", "statusBeforeHold": "submitted"})
 }
 
+func TestHoldEventKeepsItsProblemAfterResume(t *testing.T) {
+	f := createFixture(t)
+	hold := f.Lab.NewMutation(t, "holdOrder", f.SubmitOrder(t, nil), object{"reason": "", "problem": "rescanNeeded"})
+	f.Lab.RequireApplied(t, hold)
+
+	f.Lab.Apply(t, "resumeOrder", hold.RecordID, nil)
+
+	for _, device := range []*recordtest.Device{f.Practice, f.Lab} {
+		assert.ElementsMatch(t, []any{nil, "rescanNeeded", nil}, collectField(device.ListRecords(t, "orderEvent"), "problem"))
+	}
+}
+
 func TestHoldNeedsAReason(t *testing.T) {
 	f := createFixture(t)
 	mutation := f.Lab.NewMutation(t, "holdOrder", f.SubmitOrder(t, nil), object{"reason": " "})

@@ -53,6 +53,7 @@ func (event OrderEvent) GetLabCopy() OrderEvent {
 		ActorID:         event.ActorID,
 		ActorName:       event.ActorName,
 		ActorClinicKind: event.ActorClinicKind,
+		Problem:         event.Problem,
 		At:              event.At,
 	}
 	switch event.Action {

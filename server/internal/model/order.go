@@ -156,6 +156,7 @@ type OrderEvent struct {
 	ActorName       string               `json:"actorName"`
 	ActorClinicKind ClinicKind           `json:"actorClinicKind"`
 	Note            string               `json:"note"`
+	Problem         *string              `json:"problem"`
 	At              api.Instant          `json:"at"`
 }
 

@@ -64,6 +64,9 @@ func (transition *Transition) Commit(note string) error {
 		ActorID: store.Actor.MemberID, ActorName: store.Actor.Name, ActorClinicKind: store.Actor.ClinicKind,
 		Note: note, At: store.AllocateTimelineTime(order.ID),
 	}
+	if event.ToStatus == model.OrderStatusOnHold {
+		event.Problem = order.Problem
+	}
 	store.OrderEvents.Put(event)
 	store.ShareWithLab(order, changefeed.TypeOrderEvent, event.ID, event.GetLabCopy())
 
