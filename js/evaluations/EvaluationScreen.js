@@ -3,8 +3,9 @@ import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 
 import {useCatalogItems} from '../catalog/catalogQueries';
-import {ErrorState, ListSkeleton, RecordRemoved, Screen} from '../components';
+import {ErrorState, ListSkeleton, Screen} from '../components';
 import {useRecord} from '../storage/queryHooks';
+import {RemovedFormState} from '../sync/RemovedFormState';
 import {findDevices, findUnsavedStep, getDraftKey, getResumeStep} from './evaluationForm';
 import {useEvaluation} from './evaluationQueries';
 import {EvaluationStepper} from './EvaluationStepper';
@@ -47,11 +48,9 @@ export function EvaluationScreen({navigation, route}) {
   const patientQuery = useRecord('patient', patientId ?? evaluationQuery.data?.patientId);
   const orderQuery = useRecord('order', orderId);
   const catalogQuery = useCatalogItems();
+  const draftKey = getDraftKey(evaluationId, patientId);
   // After a restart, the summary would show the saved values and hide the edit that the form draft holds.
-  const unsavedStep = useSelector(({drafts}) => {
-    const formDraft = drafts[getDraftKey(evaluationId, patientId)];
-    return formDraft && findUnsavedStep(formDraft);
-  });
+  const unsavedStep = useSelector(({drafts}) => drafts[draftKey] && findUnsavedStep(drafts[draftKey]));
 
   const queries = [evaluationQuery, patientQuery, orderQuery, catalogQuery];
   const failedQuery = queries.find((query) => query.isError);
@@ -66,7 +65,14 @@ export function EvaluationScreen({navigation, route}) {
     return renderState(<ListSkeleton />);
   }
   if ((evaluationId && !evaluation) || !patient || patient.deletedAt) {
-    return renderState(<RecordRemoved title={t('removed.title')} message={t('removed.message')} />);
+    return renderState(
+      <RemovedFormState
+        title={t('removed.title')}
+        message={t('removed.message')}
+        draftKey={draftKey}
+        textFields={['notes']}
+      />,
+    );
   }
   return (
     <EvaluationFlow

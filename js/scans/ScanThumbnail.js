@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {ErrorBoundary, Icon, Touchable} from '../components';
+import {ErrorBoundary, Icon, Text, Touchable} from '../components';
 import {useRecord} from '../storage/queryHooks';
 import {darkColors} from '../theme/tokens';
 import {formatLimb} from './scanLabels';
@@ -15,7 +15,7 @@ import {computeFraming, createProjection, INITIAL_VIEW} from './viewer/projectio
 const MAX_PICTURE_BYTE_COUNT = 5 * 1024 * 1024;
 const PADDING = {top: 12, bottom: 12, side: 16};
 
-/** A dark tile with a picture of the scan. Pressing it opens the viewer. */
+/** A dark tile with a picture of the scan and the name of its limb. Pressing it opens the viewer. */
 export function ScanThumbnail({scanId, orderId, style}) {
   const {t} = useTranslation('scans');
   const navigation = useNavigation();
@@ -26,6 +26,11 @@ export function ScanThumbnail({scanId, orderId, style}) {
       onPress={() => navigation.navigate('ScanViewer', {scanId, orderId})}
       style={style}>
       <ScanPicture scan={scan} style={styles.fill} />
+      {scan && (
+        <Text variant="label" align="center" style={styles.caption}>
+          {formatLimb(t, scan)}
+        </Text>
+      )}
     </Touchable>
   );
 }
@@ -67,6 +72,7 @@ function renderIcon() {
 
 const styles = StyleSheet.create({
   fill: {flexGrow: 1},
+  caption: {padding: 4, color: darkColors.text, backgroundColor: darkColors.background},
   picture: {
     minWidth: 120,
     minHeight: 132,

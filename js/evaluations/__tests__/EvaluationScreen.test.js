@@ -1,5 +1,5 @@
 import {act, fireEvent, screen, userEvent, waitFor} from '@testing-library/react-native';
-import {createTestId} from '../../../dev/testing/fixtures';
+import {createTestId, createTestPatient} from '../../../dev/testing/fixtures';
 import {renderScreen} from '../../../dev/testing/renderScreen';
 import {enterText, pressElement} from '../../../dev/testing/userActions';
 import {setDraft} from '../../sync/draftsSlice';
@@ -217,6 +217,16 @@ test('shows the removed state for an unknown evaluation', async () => {
   await renderScreen(EvaluationScreen, {params: {evaluationId: createTestId()}});
 
   expect(screen.getByText('This evaluation was removed')).toBeOnTheScreen();
+});
+
+test('offers the unsaved notes when the patient is deleted on another device', async () => {
+  const view = await renderEvaluation(createEvaluation(), {params: {step: 'notes'}});
+  await enterText(view, 'Notes', 'Redness at the navicular.');
+
+  await view.receiveRecords([createTestPatient({...patient, version: 2, deletedAt: patient.updatedAt})]);
+
+  expect(screen.getByText('This evaluation was removed')).toBeOnTheScreen();
+  expect(screen.getByText('Redness at the navicular.')).toBeOnTheScreen();
 });
 
 test('opens an evaluation from the patient section', async () => {

@@ -1,6 +1,8 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import {
   TEST_LAB_ID,
+  TEST_NOW,
+  createTestCatalogItem,
   createTestEvaluation,
   createTestId,
   createTestOrder,
@@ -12,6 +14,7 @@ import {renderScreen} from '../../../dev/testing/renderScreen';
 import {enterText, pressElement} from '../../../dev/testing/userActions';
 import {updateSyncState} from '../../sync/syncSlice';
 import {OrderEditorScreen} from '../editor/OrderEditorScreen';
+import {createLinkedOrderPayload} from '../editor/orderFormValues';
 
 const THICKNESS_OPTION = {
   key: 'thickness',
@@ -192,6 +195,42 @@ test('warns when the catalog no longer has the chosen option value', async () =>
   await renderEditor({order: {options: {material: 'leather'}}});
 
   expect(screen.getByText(/no longer offers what was chosen for: Material/)).toBeOnTheScreen();
+});
+
+test('a reorder keeps an option value that the catalog no longer has, so that the editor warns of it', () => {
+  const {order, catalogItem} = createTestOrderRecords({order: {status: 'delivered', options: {material: 'leather'}}});
+
+  const payload = createLinkedOrderPayload({sourceOrder: order, catalogItem, now: new Date(TEST_NOW)});
+
+  expect(payload.options).toEqual({material: 'leather'});
+});
+
+test('shows the default when the chosen value is removed from the catalog while the form is open', async () => {
+  const view = await renderEditor({order: {options: {material: 'copolymer'}}});
+  const [material] = view.catalogItem.options;
+
+  await view.receiveRecords([
+    createTestCatalogItem({...view.catalogItem, version: 2, options: [{...material, choices: [material.choices[0]]}]}),
+  ]);
+
+  expect(screen.getByRole('radio', {name: 'Polypropylene'})).toBeChecked();
+});
+
+test('names the side of a bilateral order that has no linked scan', async () => {
+  const scanId = createTestId();
+
+  await renderEditor(
+    {evaluation: {side: 'bilateral'}, order: {side: 'bilateral', scanIds: [scanId]}},
+    ({evaluation}) => [createTestScan({id: scanId, evaluationId: evaluation.id, side: 'right'})],
+  );
+
+  expect(screen.getByText('No scan of the left side goes to the lab.')).toBeOnTheScreen();
+});
+
+test('warns when a scan made after the draft is not linked', async () => {
+  await renderEditor({}, ({evaluation}) => [createTestScan({evaluationId: evaluation.id})]);
+
+  expect(screen.getByText(/^No scan goes to the lab/)).toBeOnTheScreen();
 });
 
 test('refuses an attachment above 25 MB', async () => {

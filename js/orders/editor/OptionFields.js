@@ -1,7 +1,7 @@
 import {Controller} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {isSplitBySide} from '../../catalog/deviceOptions';
+import {isSplitBySide, isValidOptionValue} from '../../catalog/deviceOptions';
 import {Card, Pills, Row, Section, Swatches, SwitchRow, TextField} from '../../components';
 import {formatSidedLabel} from '../orderText';
 import {findNumberOptionError} from './orderFormValues';
@@ -20,7 +20,9 @@ function formatRange({min, max}, t) {
 
 function OptionInput({option, label, field, error, hasScan}) {
   const {t} = useTranslation('orders');
-  const {value, onChange, ref} = field;
+  const {onChange, ref} = field;
+  // A catalog edit can add an option or remove a choice while the form is open. A save then stores the default.
+  const value = option.type === 'number' || isValidOptionValue(option, field.value) ? field.value : option.defaultValue;
   const isScanMissing = option.key === 'shapeFrom' && value === 'scan' && !hasScan;
   switch (option.type) {
     case 'choice':

@@ -1,6 +1,8 @@
+import difference from 'lodash/difference';
 import xor from 'lodash/xor';
 import {useTranslation} from 'react-i18next';
-import {CardList, CheckRow, Section} from '../../components';
+import {listMeasurementSides} from '../../catalog/bodyRegions';
+import {Banner, CardList, CheckRow, Section} from '../../components';
 import {formatLimb} from '../../scans/scanLabels';
 import {formatTimeOrDate} from '../../utilities/dates';
 import {useServices} from '../../utilities/ServicesContext';
@@ -11,6 +13,8 @@ export function ScanChoices({editor}) {
   const {t} = useTranslation('orders');
   const now = useServices().clock.now();
   const scans = listMatchingScans(editor.evaluationScans, editor.catalogItem, editor.side);
+  const linkedSides = scans.filter(({id}) => editor.linkedScanIds.includes(id)).map(({side}) => side);
+  const unscannedSides = difference(listMeasurementSides(editor.catalogItem.bodyRegion, editor.side), linkedSides);
 
   if (scans.length === 0) {
     return null;
@@ -28,6 +32,12 @@ export function ScanChoices({editor}) {
           />
         ))}
       </CardList>
+      {unscannedSides.length > 0 && (
+        <Banner
+          tone="warning"
+          message={t('editor.unscanned', {context: linkedSides.length > 0 ? unscannedSides[0] : undefined})}
+        />
+      )}
     </Section>
   );
 }
