@@ -116,6 +116,23 @@ test('a pulled-back order leaves the lab', async ({practice, lab, openDevice}) =
   await expect(labPage.getByText('This order was pulled back')).toBeVisible();
 });
 
+test('a lab that advanced a pulled-back order offline is told which order it was', async ({
+  practice,
+  lab,
+  openDevice,
+}) => {
+  const order = await practice.createOrder({status: 'submitted', lab});
+  const page = await openDevice(lab.technician);
+  await openOrder(page, order);
+  await setOffline(page, true);
+  await confirmAction(page, 'Start fabrication');
+  await practice.clinician.pushOrderCommand('withdrawOrder', order.id);
+
+  await setOffline(page, false);
+
+  await expect(page.getByRole('dialog', {name: 'Your change wasn’t saved'})).toContainText(order.number);
+});
+
 test('the lab sees the thumbnail of an attached photo', async ({practice, lab, openDevice}) => {
   const order = await practice.createOrder({lab});
   const page = await openDevice(practice.clinician);

@@ -1,9 +1,12 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 
+const FIND_TIMEOUT_MS = 10_000;
+
 /** Presses an element of a renderScreen view and waits for its queries, but not for a dialog that the press opens. */
-export function pressElement({runOperation}, role, name) {
-  return runOperation(() => {
-    fireEvent.press(screen.getByRole(role, {name}));
+export async function pressElement({runOperation}, role, name) {
+  const element = await screen.findByRole(role, {name, disabled: false}, {timeout: FIND_TIMEOUT_MS});
+  await runOperation(() => {
+    fireEvent.press(element);
   });
 }
 

@@ -3,7 +3,7 @@ import {getCreationFields, getSaveFields} from './localFields';
 
 /**
  * @typedef {{type: string, id: string, create?: object, patch?: object, isDeletion?: boolean}} LocalChange
- * @typedef {{recordType: string, mutation: object, changes: LocalChange[]}} OutboxEntry
+ * @typedef {{recordType: string, orderNumber?: string, mutation: object, changes: LocalChange[]}} OutboxEntry
  */
 
 function getVersionPrecondition(base) {
@@ -81,6 +81,8 @@ export class MutationBatch {
     );
     this.entries.push({
       recordType: 'order',
+      // Names the order in a rejection, also after a pull-back has removed it from a lab's device.
+      orderNumber: order.number,
       mutation,
       changes: [{type: 'order', id: order.id, patch}, ...otherChanges],
     });

@@ -11,11 +11,12 @@ export async function enqueueEntries(transaction, entries) {
   );
   await transaction.insertRows(
     'outbox',
-    ['sequence', 'record_type', 'record_id', 'mutation_data'],
-    entries.map(({recordType, mutation}, index) => [
+    ['sequence', 'record_type', 'record_id', 'order_number', 'mutation_data'],
+    entries.map(({recordType, orderNumber = null, mutation}, index) => [
       nextSequence + index,
       recordType,
       mutation.recordId,
+      orderNumber,
       JSON.stringify(mutation),
     ]),
   );

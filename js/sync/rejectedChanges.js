@@ -9,7 +9,7 @@ function getOrderId({recordType, mutation}) {
 /** Moves an outbox entry and its dependents to rejected_changes, and reverts their local changes. */
 export async function rejectEntry(transaction, sequence, code) {
   const [rejectedEntry, ...laterEntries] = await transaction.query(
-    `SELECT sequence, record_type, mutation_data,
+    `SELECT sequence, record_type, order_number, mutation_data,
        (SELECT json_group_array(json(change_data)) FROM local_changes WHERE sequence = outbox.sequence) AS changes_data
      FROM outbox WHERE sequence >= ? ORDER BY sequence`,
     [sequence],
@@ -17,7 +17,17 @@ export async function rejectEntry(transaction, sequence, code) {
   const entries = [rejectedEntry, ...findDependentEntries(rejectedEntry, laterEntries)];
   await transaction.insertRows(
     'rejected_changes',
-    ['id', 'rejection_id', 'record_type', 'record_id', 'order_id', 'mutation_type', 'code', 'mutation_data'],
+    [
+      'id',
+      'rejection_id',
+      'record_type',
+      'record_id',
+      'order_id',
+      'order_number',
+      'mutation_type',
+      'code',
+      'mutation_data',
+    ],
     entries
       // An audit entry holds nothing that the user wrote.
       .filter(({changes}) => changes.length > 0)
@@ -27,6 +37,7 @@ export async function rejectEntry(transaction, sequence, code) {
         entry.recordType,
         entry.mutation.recordId,
         getOrderId(entry),
+        entry.orderNumber,
         entry.mutation.type,
         code,
         JSON.stringify(entry.mutation),

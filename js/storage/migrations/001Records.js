@@ -74,6 +74,7 @@ export const recordStatements = [
     is_applied INTEGER NOT NULL DEFAULT 0,
     record_type TEXT NOT NULL,
     record_id TEXT NOT NULL,
+    order_number TEXT,
     mutation_data TEXT NOT NULL
   )`,
   'CREATE INDEX outbox_by_is_applied ON outbox (is_applied, sequence)',
@@ -98,6 +99,7 @@ export const recordStatements = [
     record_type TEXT NOT NULL,
     record_id TEXT NOT NULL,
     order_id TEXT,
+    order_number TEXT,
     mutation_type TEXT NOT NULL,
     code TEXT NOT NULL,
     is_announced INTEGER NOT NULL DEFAULT 0,

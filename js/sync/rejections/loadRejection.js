@@ -24,7 +24,7 @@ async function readNamedRecords(database) {
 }
 
 /** Returns the words that identify what a change was about: the patient's name, the order's number, or a name. */
-async function describeSubject(database, {recordType, orderId, mutation}, record) {
+async function describeSubject(database, {recordType, orderId, orderNumber, mutation}, record) {
   const values = {...record, ...mutation.payload};
   const order = await database.getRecord('order', orderId ?? values.orderId ?? null);
   const patient =
@@ -32,7 +32,7 @@ async function describeSubject(database, {recordType, orderId, mutation}, record
       ? values
       : await database.getRecord('patient', values.patientId ?? order?.patientId ?? null);
   const patientName = patient?.lastName && `${patient.firstName} ${patient.lastName}`;
-  return [patientName, order?.number].filter(Boolean).join(' · ') || (values.name ?? '');
+  return [patientName, order?.number ?? orderNumber].filter(Boolean).join(' · ') || (values.name ?? '');
 }
 
 async function loadItem(database, row, context) {
