@@ -34,10 +34,19 @@ function createAccountRecords({user, membership}) {
 
 /** React Query notifies its observers from a timer, so a screen with dependent queries needs several turns. */
 async function waitForQueries(queryClient) {
-  const isReadingDatabase = () => queryClient.isFetching({predicate: (query) => query.meta?.types !== undefined}) > 0;
-  for (let idleTurnCount = 0; idleTurnCount < 3; idleTurnCount = isReadingDatabase() ? 0 : idleTurnCount + 1) {
+  const isDatabaseQuery = (query) => query.meta?.types !== undefined;
+  let idleTurnCount = 0;
+  // A query can start and finish within one turn, where isFetching never sees it.
+  const unsubscribe = queryClient.getQueryCache().subscribe(({type, query}) => {
+    if (type === 'updated' && isDatabaseQuery(query)) {
+      idleTurnCount = 0;
+    }
+  });
+  while (idleTurnCount < 3) {
     await act(() => new Promise((resolve) => setTimeout(resolve)));
+    idleTurnCount = queryClient.isFetching({predicate: isDatabaseQuery}) > 0 ? 0 : idleTurnCount + 1;
   }
+  unsubscribe();
 }
 
 /**
