@@ -18,7 +18,7 @@ export function useSignOut() {
         ? {
             icon: 'cloud-alert',
             title: t('signOut.unsentTitle', {count: unsentCount}),
-            message: t('signOut.unsentMessage', {count: unsentCount}),
+            message: t(rejectedCount > 0 ? 'signOut.rejectedMessage' : 'signOut.unsentMessage', {count: unsentCount}),
             confirmLabel: t('signOut.unsentSubmit'),
             cancelLabel: t('signOut.staySignedIn'),
             isDestructive: true,

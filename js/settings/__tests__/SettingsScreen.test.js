@@ -2,6 +2,7 @@ import {screen} from '@testing-library/react-native';
 import {createTestMember} from '../../../dev/testing/fixtures';
 import {renderScreen} from '../../../dev/testing/renderScreen';
 import {pressElement} from '../../../dev/testing/userActions';
+import {rejectEntry} from '../../sync/rejectedChanges';
 import {SettingsScreen} from '../SettingsScreen';
 
 const ADMIN_ROW_NAMES = ['Members', 'Device catalog', 'Import patients', 'Export data', 'Activity log'];
@@ -31,6 +32,18 @@ test('shows a lab its own code', async () => {
   await renderScreen(SettingsScreen, {role: 'technician'});
 
   expect(screen.getByText('HRB7K2QD')).toBeVisible();
+});
+
+test('points to the rejected changes before signing out', async () => {
+  const view = await renderScreen(SettingsScreen);
+  await view.write((batch) => batch.save('fabricator', {base: null, payload: {name: 'Workshop', kind: 'workshop'}}));
+  await view.runOperation(() =>
+    view.runtime.database.transaction((transaction) => rejectEntry(transaction, 1, 'forbidden')),
+  );
+
+  await pressElement(view, 'button', 'Sign out');
+
+  expect(screen.getByText(/First copy what you need from Changes not saved/)).toBeVisible();
 });
 
 test('warns of unsent changes before signing out', async () => {
