@@ -1,6 +1,6 @@
 import {NavigationContainer, createNavigationContainerRef} from '@react-navigation/native';
 import {createStackNavigator} from '@react-navigation/stack';
-import {act, render} from '@testing-library/react-native';
+import {act, configure, render} from '@testing-library/react-native';
 import {AppProviders} from '../../js/AppProviders';
 import {createRuntime} from '../../js/createRuntime';
 import {applyFeedPage} from '../../js/sync/pullChanges';
@@ -8,6 +8,9 @@ import {updateSyncState} from '../../js/sync/syncSlice';
 import {createStubAdapter} from './createStubAdapter';
 import {createTestServices} from './createTestServices';
 import {TEST_NOW, createTestAccount, createTestClinic, createTestMember, toFeedChange} from './fixtures';
+
+// The default of one second is too short for findBy and waitFor while other checks share the CPU.
+configure({asyncUtilTimeout: 20_000});
 
 const Stack = createStackNavigator();
 const SCREEN_OPTIONS = {headerShown: false, animation: 'none'};

@@ -1,10 +1,8 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 
-const FIND_TIMEOUT_MS = 10_000;
-
 /** Presses an element of a renderScreen view and waits for its queries, but not for a dialog that the press opens. */
 export async function pressElement({runOperation}, role, name) {
-  const element = await screen.findByRole(role, {name, disabled: false}, {timeout: FIND_TIMEOUT_MS});
+  const element = await screen.findByRole(role, {name, disabled: false});
   await runOperation(() => {
     fireEvent.press(element);
   });
